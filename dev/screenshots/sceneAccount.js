@@ -1,0 +1,7 @@
+/** The FakeBackend account that every scene starts with. */
+export const SCENE_ACCOUNT = {
+  workspaceId: 'lakeside',
+  workspaceName: 'Lakeside Research',
+  email: 'interviewer@example.org',
+  password: 'scene-password',
+};
