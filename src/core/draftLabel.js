@@ -1,0 +1,38 @@
+import { getEntry, isAnswered } from './answers.js';
+import { getDraftPath } from './draftPath.js';
+
+const MAX_PART_LENGTH = 60;
+
+function findFirstInput(survey, draft, questionType) {
+  const path = getDraftPath(survey, draft);
+  for (const { id, type } of survey.questions) {
+    if (type === questionType) {
+      const input =
+        getEntry(draft.pendingInputs, id) ?? getEntry(draft.answers, id);
+      if (isAnswered(input) && path.includes(id)) {
+        return input;
+      }
+    }
+  }
+  return undefined;
+}
+
+function shortenText(text) {
+  // Two code units per character are enough to find out whether it is longer.
+  const start = text.trim().slice(0, (MAX_PART_LENGTH + 1) * 2);
+  const characters = [...start];
+  const suffix = characters.length > MAX_PART_LENGTH ? '…' : '';
+  return (
+    characters.slice(0, MAX_PART_LENGTH).join('').replace(/\s+/g, ' ') + suffix
+  );
+}
+
+/** Joins the first text and the first location on the path; '' without both. */
+export function buildDraftLabel(survey, draft) {
+  const text = findFirstInput(survey, draft, 'text')?.value;
+  const locationLabels = findFirstInput(survey, draft, 'cascade')?.labels ?? [];
+  return [text, locationLabels[locationLabels.length - 1]]
+    .filter(part => part !== undefined)
+    .map(shortenText)
+    .join(' · ');
+}

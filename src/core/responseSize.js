@@ -1,0 +1,30 @@
+import { MAX_ID_BYTES } from './ids.js';
+import { countUtf8Bytes } from './textLength.js';
+
+/** Below Firestore's 1 MiB, with room in the draft for unconfirmed input. */
+const MAX_RESPONSE_BYTES = 900_000;
+
+/** Below the 1 MB limit of a stored value. */
+const MAX_DRAFT_BYTES = 990_000;
+
+/** What Finish and upload add: a path entry, field names and a remote key. */
+const ANSWER_OVERHEAD_BYTES = MAX_ID_BYTES + 64;
+const ATTACHMENT_OVERHEAD_BYTES = 1024;
+
+function isLargerThan(value, maxBytes) {
+  const json = JSON.stringify(value);
+  // A UTF-16 code unit takes at most 3 bytes, so most values need no count.
+  return json.length * 3 > maxBytes && countUtf8Bytes(json) > maxBytes;
+}
+
+/** Whether the confirmed answers could exceed a Firestore document's size. */
+export function isResponseTooLarge({ answers, attachments }) {
+  const overheadBytes =
+    Object.keys(answers).length * ANSWER_OVERHEAD_BYTES +
+    attachments.length * ATTACHMENT_OVERHEAD_BYTES;
+  return isLargerThan(answers, MAX_RESPONSE_BYTES - overheadBytes);
+}
+
+export function isDraftTooLarge(draft) {
+  return isLargerThan(draft, MAX_DRAFT_BYTES);
+}
