@@ -1,0 +1,50 @@
+import { execFileSync } from 'node:child_process';
+import { createPickerDates, formatCalendarDate } from './pickerDates.js';
+
+/** A Jest worker cannot change its time zone, so `expression` runs in a child process. */
+function evaluateInTimeZone(timeZone, expression) {
+  const script = `
+    import { createPickerDates, formatCalendarDate } from './pickerDates.js';
+    process.stdout.write(${expression});`;
+  return execFileSync(process.execPath, ['--input-type=module', '-e', script], {
+    cwd: __dirname,
+    env: { TZ: timeZone },
+    encoding: 'utf8',
+  });
+}
+
+test.each([
+  ['Pacific/Honolulu', '2026-03-01T23:30:00-10:00'],
+  ['Pacific/Kiritimati', '2026-03-01T00:30:00+14:00'],
+])('keeps the day that is chosen in %s at %s', (timeZone, instant) => {
+  const expression = `formatCalendarDate(new Date('${instant}'))`;
+  expect(evaluateInTimeZone(timeZone, expression)).toBe('2026-03-01');
+});
+
+test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
+  'opens on the stored day in %s',
+  timeZone => {
+    const expression = `createPickerDates({ value: '2026-03-01' }).value.toDateString()`;
+    expect(evaluateInTimeZone(timeZone, expression)).toBe('Sun Mar 01 2026');
+  },
+);
+
+test.each([
+  [{ maximumDate: '2001-05-06' }, '2001-05-06'],
+  [{ minimumDate: '2999-05-06' }, '2999-05-06'],
+])(
+  'opens on the nearest limit when today is outside %j',
+  (limits, expected) => {
+    const { value } = createPickerDates({ value: null, ...limits });
+    expect(formatCalendarDate(value)).toBe(expected);
+  },
+);
+
+test('includes the whole day of each limit', () => {
+  const day = '2026-03-01';
+  expect(createPickerDates({ minimumDate: day, maximumDate: day })).toEqual({
+    value: new Date(2026, 2, 1, 12),
+    minimumDate: new Date(2026, 2, 1, 0, 0),
+    maximumDate: new Date(2026, 2, 1, 23, 59),
+  });
+});
