@@ -56,6 +56,7 @@ module.exports = {
   extends: '@react-native',
   plugins: ['import'],
   env: { es2022: true },
+  parserOptions: { ecmaVersion: 2022 },
   ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/'],
   rules: {
     'import/extensions': ['error', 'ignorePackages'],

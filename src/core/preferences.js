@@ -3,8 +3,8 @@ export const DEFAULT_PREFERENCES = {
   appearance: 'system',
   language: 'system',
   hasSeenPermissions: false,
-  /** False in a new installation, although the iOS keychain outlives the old one. */
-  hasSignedIn: false,
+  /** The keychain's Session counts only while this is set: iOS keeps it after an uninstall. */
+  isSignedIn: false,
   /** The status that the last system prompt gave, by permission name. */
   permissionOutcomes: {},
 };

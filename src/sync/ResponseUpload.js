@@ -1,0 +1,185 @@
+import isEqual from 'lodash-es/isEqual.js';
+import {
+  ApiError,
+  StorageError,
+  buildResponseDocument,
+} from '../core/index.js';
+import { responseSaved, responseSynced } from '../redux/responsesSlice.js';
+import { transferEnded, transferProgressed } from '../redux/syncSlice.js';
+
+const REFUSAL_CODES = [
+  'permission-denied',
+  'invalid-argument',
+  'workspace-changed',
+];
+
+/** Whether the server would refuse the same request again. */
+export function isRefusal(error) {
+  return REFUSAL_CODES.includes(error.code);
+}
+
+/** The steps of one attempt to upload one response. */
+export class ResponseUpload {
+  constructor(context, authorizer, responseId, signal) {
+    this.context = context;
+    this.authorizer = authorizer;
+    this.responseId = responseId;
+    this.signal = signal;
+    this.response = null;
+    /** The attachment that the attempt is working on, if any. */
+    this.attachmentId = undefined;
+  }
+
+  async begin() {
+    this.response = await this.context.storage.responses.readResponse(
+      this.responseId,
+    );
+    if (this.response === null) {
+      throw new StorageError(
+        'storage-failed',
+        `Response ${this.responseId} cannot be read`,
+      );
+    }
+    await this.update({ status: 'uploading' });
+  }
+
+  /**
+   * A failed write does not end the attempt: a full disk must not block the
+   * uploads that would free it, and a step that was not recorded is repeated.
+   */
+  async update(changes) {
+    const { dispatch, storage } = this.context;
+    this.response = { ...this.response, ...changes };
+    await storage.responses
+      .updateResponse(this.responseId, stored => ({ ...stored, ...changes }))
+      .catch(() => {});
+    dispatch(responseSaved(this.response));
+  }
+
+  async sendAttachments() {
+    const pendingAttachments = this.response.attachments.filter(
+      attachment => attachment.status !== 'uploaded',
+    );
+    for (const attachment of pendingAttachments) {
+      this.attachmentId = attachment.id;
+      await this.assertFileExists(attachment);
+    }
+    for (const attachment of pendingAttachments) {
+      this.attachmentId = attachment.id;
+      await this.sendAttachment(attachment);
+    }
+    this.attachmentId = undefined;
+  }
+
+  async assertFileExists({ relativePath }) {
+    if (!(await this.context.storage.attachments.hasFile(relativePath))) {
+      throw new StorageError(
+        'attachment-missing',
+        `Attachment file ${relativePath} does not exist`,
+      );
+    }
+  }
+
+  async sendAttachment({ id, questionId, relativePath, mimeType, sizeBytes }) {
+    const { dispatch, services, storage } = this.context;
+    const onProgress = sentBytes =>
+      dispatch(
+        transferProgressed({
+          attachmentId: id,
+          sentBytes,
+          totalBytes: sizeBytes,
+        }),
+      );
+    try {
+      onProgress(0);
+      const remoteKey = await this.send(() =>
+        services.mediaStore.upload(
+          storage.attachments.getUri(relativePath),
+          mimeType,
+          this.responseId,
+          questionId,
+          { sizeBytes, onProgress, signal: this.signal },
+        ),
+      );
+      await this.updateAttachment(id, { status: 'uploaded', remoteKey });
+    } catch (error) {
+      await this.updateAttachment(id, { status: 'failed' });
+      throw error;
+    } finally {
+      dispatch(transferEnded(id));
+    }
+  }
+
+  updateAttachment(attachmentId, changes) {
+    return this.update({
+      attachments: this.response.attachments.map(attachment =>
+        attachment.id === attachmentId
+          ? { ...attachment, ...changes }
+          : attachment,
+      ),
+    });
+  }
+
+  sendDocument() {
+    const document = buildResponseDocument(this.response);
+    return this.send(() =>
+      this.context.services.responseApi.writeResponse(
+        this.responseId,
+        document,
+      ),
+    );
+  }
+
+  /** Whether the office has this response, from an earlier attempt or an import. */
+  async isReceived() {
+    const received = await this.authorizer.send(() =>
+      this.context.services.responseApi.fetchResponse(this.responseId),
+    );
+    return (
+      received?.interviewerId === this.response.interviewerId &&
+      isEqual(received.answers, buildResponseDocument(this.response).answers)
+    );
+  }
+
+  async markSynced() {
+    const { dispatch, storage } = this.context;
+    await storage.responses.saveSyncedResponse({
+      ...this.response,
+      status: 'synced',
+      lastError: undefined,
+      nextAttemptAt: undefined,
+    });
+    dispatch(
+      responseSynced({
+        responseId: this.responseId,
+        counters: storage.responses.getCounters(),
+      }),
+    );
+    // Startup deletes any file that remains.
+    await Promise.allSettled(
+      this.response.attachments.map(({ relativePath }) =>
+        storage.attachments.deleteFile(relativePath),
+      ),
+    );
+  }
+
+  async send(request) {
+    const { workspaceId } = this.response;
+    const cachedSession = await this.authorizer.getSession({ force: false });
+    if (cachedSession.workspaceId !== workspaceId) {
+      await this.authorizer.getSession({ force: true });
+    }
+    return this.authorizer.send(session => {
+      if (this.signal?.aborted) {
+        throw new ApiError('aborted', 'The background run is out of time');
+      }
+      if (session.workspaceId !== workspaceId) {
+        throw new ApiError(
+          'workspace-changed',
+          `The workspaceId claim is ${session.workspaceId}, not ${workspaceId}`,
+        );
+      }
+      return request();
+    });
+  }
+}
