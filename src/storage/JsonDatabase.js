@@ -1,5 +1,6 @@
 import chunk from 'lodash-es/chunk.js';
 import { StorageError } from '../core/errors.js';
+import { countUtf8Bytes } from '../core/textLength.js';
 
 /** SQLite binds at most 999 parameters in one statement. */
 const MAX_BATCH_SIZE = 900;
@@ -25,7 +26,7 @@ function serializeValue(key, value) {
   const text = JSON.stringify(value);
   if (
     text.length * MAX_BYTES_PER_CHARACTER > MAX_VALUE_BYTES &&
-    new TextEncoder().encode(text).length > MAX_VALUE_BYTES
+    countUtf8Bytes(text) > MAX_VALUE_BYTES
   ) {
     throw new StorageError(
       'value-too-large',
