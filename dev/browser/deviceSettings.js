@@ -10,6 +10,8 @@ const DEFAULT_SETTINGS = {
   /** 'normal', 'slow' or 'failing'. */
   mediaMode: 'normal',
   fontScale: 1,
+  /** A CSS color-scheme; 'light dark' follows the computer. */
+  colorScheme: 'light dark',
 };
 
 /**

@@ -1,5 +1,6 @@
 import { ApiError } from '../../src/core/errors.js';
 import { FakeMediaStore } from '../FakeMediaStore.js';
+import { throwIfAirplaneMode } from './airplaneMode.js';
 import { getDeviceSettings } from './deviceSettings.js';
 import { waitForDelay } from './waitForDelay.js';
 
@@ -7,14 +8,11 @@ const SLOW_STEP_COUNT = 40;
 const SLOW_STEP_MS = 500;
 
 function throwIfInterrupted(signal) {
-  const { isAirplaneMode, mediaMode } = getDeviceSettings();
+  throwIfAirplaneMode();
   if (signal?.aborted) {
     throw new ApiError('aborted', 'The upload was aborted');
   }
-  if (isAirplaneMode) {
-    throw new ApiError('network', 'Network request failed');
-  }
-  if (mediaMode === 'failing') {
+  if (getDeviceSettings().mediaMode === 'failing') {
     throw new ApiError('upload-failed', 'The media store answered HTTP 500');
   }
 }

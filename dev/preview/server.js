@@ -32,9 +32,15 @@ function refuseOtherOrigins(request, response, next) {
  * @param options.port 0 selects a free port.
  * @param options.bundles Functions that return a bundle's code, by the file
  *   name that a page loads: 'app.js' or 'panel.js'.
+ * @param options.firebaseConfig The `config` that the app passes to `createApi`.
  * @param options.officeRouter The panel's endpoints, mounted at /office.
  */
-export async function startPreviewServer({ port = 0, bundles, officeRouter }) {
+export async function startPreviewServer({
+  port = 0,
+  bundles,
+  firebaseConfig,
+  officeRouter,
+}) {
   const app = express();
   app.use(refuseOtherOrigins);
   app.use(express.static(PUBLIC_DIRECTORY, { extensions: ['html'] }));
@@ -48,6 +54,12 @@ export async function startPreviewServer({ port = 0, bundles, officeRouter }) {
       response.type('js').send(await loadCode());
     });
   }
+  app.get('/firebase-config.json', (request, response) => {
+    response.json(firebaseConfig);
+  });
+  app.post('/erase-phone', (request, response) => {
+    response.set('Clear-Site-Data', '"storage"').end();
+  });
   if (officeRouter) {
     app.use('/office', officeRouter);
   }

@@ -1,5 +1,4 @@
-import { ApiError } from '../../src/core/errors.js';
-import { getDeviceSettings } from '../browser/deviceSettings.js';
+import { throwIfAirplaneMode } from '../browser/airplaneMode.js';
 
 /** A FakeBackend transport that follows airplane mode and injects faults. */
 export class RequestFaults {
@@ -15,9 +14,7 @@ export class RequestFaults {
   }
 
   transport = async ({ name }, execute) => {
-    if (getDeviceSettings().isAirplaneMode) {
-      throw new ApiError('network', 'Network request failed');
-    }
+    throwIfAirplaneMode();
     const fault = this.faultsByName.get(name);
     if (fault && fault.remainingCount-- <= 0) {
       await fault.inject();

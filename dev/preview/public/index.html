@@ -1,0 +1,16 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Doorstep preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/fonts.css" />
+    <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/panel.css" />
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/bundles/panel.js"></script>
+  </body>
+</html>

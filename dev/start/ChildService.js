@@ -1,0 +1,46 @@
+import { spawn } from 'node:child_process';
+import { stripVTControlCharacters } from 'node:util';
+import { PROJECT_DIRECTORY } from '../preview/bundles.js';
+
+/** A long-running command that prints `readyText` once it accepts requests. */
+export class ChildService {
+  constructor({ name, command, args, env, readyText }) {
+    // In its own process group, the child gets one SIGINT, from `stop`. A second
+    // one, from the terminal, would make the Firebase CLI exit and leave Java running.
+    this.child = spawn(command, args, {
+      cwd: PROJECT_DIRECTORY,
+      env: { ...process.env, ...env },
+      detached: true,
+      stdio: ['ignore', 'pipe', 'pipe'],
+    });
+    let lastLine = '';
+
+    /** Resolves with the error to report if the exit was not requested. */
+    this.exited = new Promise(resolve => {
+      this.child.on('exit', () =>
+        resolve(new Error(`${name} stopped: ${lastLine}`)),
+      );
+    });
+    this.ready = new Promise(resolve => {
+      const handleOutput = chunk => {
+        const text = stripVTControlCharacters(String(chunk)).trim();
+        lastLine = text.split('\n').at(-1) || lastLine;
+        if (text.includes(readyText)) {
+          resolve();
+        }
+      };
+      this.child.stdout.on('data', handleOutput);
+      this.child.stderr.on('data', handleOutput);
+    });
+  }
+
+  forwardOutput() {
+    this.child.stdout.pipe(process.stdout);
+    this.child.stderr.pipe(process.stderr);
+  }
+
+  async stop() {
+    this.child.kill('SIGINT');
+    await this.exited;
+  }
+}
