@@ -18,33 +18,43 @@ function formatLevelName(name, headerText) {
     : name;
 }
 
-/** Returns `{ name, labelIndex, codeIndex }` for each level, in column order. `codeIndex` is -1 without a code column. */
-export function parseCsvHeader(cells) {
-  const keys = cells.map(getColumnKey);
-  const levels = [];
-  cells.forEach((name, index) => {
-    if (name === '') {
-      return;
-    }
-    if (keys.indexOf(keys[index]) !== index) {
-      throw new AdminError(
-        `The header has the column "${name}" twice. The first row must name the levels.`,
-      );
-    }
-    if (!CODE_SUFFIX.test(name)) {
-      levels.push({
-        name: formatLevelName(name, cells.join('')),
-        labelIndex: index,
-        codeIndex: keys.indexOf(`${keys[index]} code`),
-      });
-      return;
-    }
+function findLevelNames(cells, keys) {
+  const names = cells.filter(Boolean);
+  for (const name of names.filter(cell => CODE_SUFFIX.test(cell))) {
     const levelName = name.replace(CODE_SUFFIX, '');
     if (!keys.includes(getColumnKey(levelName))) {
       throw new AdminError(
         `The header has the code column "${name}" but no "${levelName}" column.`,
       );
     }
+  }
+  return names.filter(name => !CODE_SUFFIX.test(name));
+}
+
+/**
+ * Returns `{ name, labelIndex, codeIndex }` for each of `levelNames`, by default
+ * for each column that is not a code column. `codeIndex` is -1 without one.
+ */
+export function parseCsvHeader(cells, levelNames) {
+  const keys = cells.map(getColumnKey);
+  const repeatedName = cells.find(
+    (name, index) => name && keys.indexOf(keys[index]) !== index,
+  );
+  if (repeatedName) {
+    throw new AdminError(
+      `The header has the column "${repeatedName}" twice. The first row must name the levels.`,
+    );
+  }
+  return (levelNames ?? findLevelNames(cells, keys)).map(name => {
+    const key = getColumnKey(name.trim());
+    const labelIndex = keys.indexOf(key);
+    if (labelIndex === -1) {
+      throw new AdminError(`The header has no "${name}" column.`);
+    }
+    return {
+      name: formatLevelName(cells[labelIndex], cells.join('')),
+      labelIndex,
+      codeIndex: keys.indexOf(`${key} code`),
+    };
   });
-  return levels;
 }

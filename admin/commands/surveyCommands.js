@@ -42,6 +42,7 @@ async function runPublishSurvey(file, options, command) {
 async function runPublishCascadeList(file, options, command) {
   const list = await readCascadeListFile(file, {
     hasRelativeCodes: options.relativeCodes,
+    levelNames: options.levels?.split(','),
   });
   if (options.dryRun) {
     return printJson(list);
@@ -115,6 +116,10 @@ export function addSurveyCommands(program) {
     )
     .option('--id <id>', 'list id, as in the cascadeListId of a question')
     .addOption(createWorkspaceOption())
+    .option(
+      '--levels <names>',
+      'comma-separated level columns, from the top down (default: every column)',
+    )
     .option('--relative-codes', 'codes restart under each parent')
     .option(...DRY_RUN_OPTION)
     .action(runPublishCascadeList);

@@ -78,11 +78,13 @@ function parseJson(text) {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const cause = error.message.replace(
-      /at position (\d+).*/,
-      (_match, position) =>
-        `on line ${text.slice(0, position).split('\n').length}`,
-    );
+    const cause = error.message
+      .replace(/\s+/g, ' ')
+      .replace(
+        /at position (\d+).*/,
+        (_match, position) =>
+          `on line ${text.slice(0, position).split('\n').length}`,
+      );
     throw new AdminError(`The file is not valid JSON: ${cause}`);
   }
 }
