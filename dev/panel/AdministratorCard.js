@@ -37,11 +37,13 @@ function SurveyRow({ survey, overview, runAction }) {
       label={title}
       hint={`Version ${version} · ${isClosed ? 'Closed' : 'Active'}`}
     >
-      <button onClick={toggleAssignment}>
-        {isAssigned ? 'Unassign' : 'Assign'}
-      </button>
-      <button onClick={toggleStatus}>{isClosed ? 'Reopen' : 'Close'}</button>
-      <button onClick={publishNewVersion}>New version</button>
+      <div className="button-group">
+        <button onClick={toggleAssignment}>
+          {isAssigned ? 'Unassign' : 'Assign'}
+        </button>
+        <button onClick={toggleStatus}>{isClosed ? 'Reopen' : 'Close'}</button>
+        <button onClick={publishNewVersion}>New version</button>
+      </div>
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { stripVTControlCharacters } from 'node:util';
 import express from 'express';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -26,11 +27,17 @@ function refuseOtherOrigins(request, response, next) {
   }
 }
 
+/** A bundling error replaces the page's loading message. */
+function createErrorScript(error) {
+  const message = JSON.stringify(stripVTControlCharacters(error.message));
+  return `document.querySelector('.page-message').textContent = ${message};`;
+}
+
 /**
  * Serves the preview's pages on loopback.
  *
  * @param options.port 0 selects a free port.
- * @param options.bundles Functions that return a bundle's code, by the file
+ * @param options.bundles Async functions that return a bundle's code, by the file
  *   name that a page loads: 'app.js' or 'panel.js'.
  * @param options.firebaseConfig The `config` that the app passes to `createApi`.
  * @param options.officeRouter The panel's endpoints, mounted at /office.
@@ -51,7 +58,7 @@ export async function startPreviewServer({
   );
   for (const [fileName, loadCode] of Object.entries(bundles)) {
     app.get(`/bundles/${fileName}`, async (request, response) => {
-      response.type('js').send(await loadCode());
+      response.type('js').send(await loadCode().catch(createErrorScript));
     });
   }
   app.get('/firebase-config.json', (request, response) => {

@@ -55,7 +55,7 @@ async function takeScreenshots(options) {
   const code = await loadBundle();
   const browser = await launchChromium();
   const server = await startPreviewServer({
-    bundles: { 'app.js': () => code },
+    bundles: { 'app.js': async () => code },
   });
   try {
     const renderOptions = {

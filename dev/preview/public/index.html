@@ -5,12 +5,12 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Doorstep preview</title>
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="/fonts.css" />
+    <link rel="stylesheet" href="/base.css" />
     <link rel="stylesheet" href="/phone.css" />
     <link rel="stylesheet" href="/panel.css" />
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root"><p class="page-message">Loading…</p></div>
     <script src="/bundles/panel.js"></script>
   </body>
 </html>

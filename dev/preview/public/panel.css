@@ -91,6 +91,7 @@ input[type='text'] {
   min-width: 130px;
   max-width: 100%;
   padding: 0 6px;
+  background: light-dark(#fff, #181e27);
   border: 1px solid light-dark(#b9bfca, #556070);
 }
 
@@ -104,6 +105,21 @@ button {
   background: var(--tint);
   color: var(--accent);
   font-weight: 500;
+}
+
+.button-group {
+  display: flex;
+  gap: 6px;
+  font-size: 13px;
+}
+
+.button-group button {
+  min-width: 62px;
+  padding: 0 8px;
+}
+
+.button-group :first-child {
+  width: 72px;
 }
 
 button:hover {

@@ -7,3 +7,13 @@
   font-family: Ionicons;
   src: url('/fonts/ionicons/Ionicons.ttf');
 }
+
+.page-message {
+  margin: auto;
+  padding: 16px;
+  border-radius: 12px;
+  background: #fff;
+  color: #121820;
+  overflow-wrap: anywhere;
+  white-space: pre-wrap;
+}
