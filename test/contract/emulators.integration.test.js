@@ -1,0 +1,4 @@
+import { setUpEmulatorBackend } from '../support/emulatorBackend.js';
+import { describeApiContract } from './apiContract.js';
+
+describeApiContract(setUpEmulatorBackend());
