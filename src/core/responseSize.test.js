@@ -1,0 +1,18 @@
+import { isResponseTooLarge } from './responseSize.js';
+
+function buildResponse(answerCount, text) {
+  const entries = Array.from({ length: answerCount }, (_, index) => [
+    `question${index}`,
+    { value: text },
+  ]);
+  return { answers: Object.fromEntries(entries), attachments: [] };
+}
+
+test('accepts 2,000 answers of 200 characters', () => {
+  expect(isResponseTooLarge(buildResponse(2000, 'x'.repeat(200)))).toBe(false);
+});
+
+test('measures bytes, not characters', () => {
+  expect(isResponseTooLarge(buildResponse(35, 'x'.repeat(10000)))).toBe(false);
+  expect(isResponseTooLarge(buildResponse(35, '४'.repeat(10000)))).toBe(true);
+});
