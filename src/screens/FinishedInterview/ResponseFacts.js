@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { Pill } from '../../components/Pill.js';
+import { PillRow } from '../../components/PillRow.js';
+import { StatusPill } from '../../components/StatusPill.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { commonStyles } from '../../theme/commonStyles.js';
+import { spacing } from '../../theme/tokens.js';
+import { SurveyText } from '../Interview/controls/SurveyText.js';
+
+/** About one metre. */
+const COORDINATE_DECIMAL_COUNT = 5;
+
+function Fact({ icon, text }) {
+  return (
+    <View style={styles.fact}>
+      <Icon name={icon} size={20} color="textSecondary" />
+      <AppText style={commonStyles.fill}>{text}</AppText>
+    </View>
+  );
+}
+
+/** The status, times and position of a finished response. */
+export function ResponseFacts({ response }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { status, surveyVersion, startedAt, completedAt, gps } = response;
+  const title = response.note || response.label;
+
+  const position = gps
+    ? t('interview.finished.position', {
+        latitude: gps.lat.toFixed(COORDINATE_DECIMAL_COUNT),
+        longitude: gps.lng.toFixed(COORDINATE_DECIMAL_COUNT),
+        accuracy: Math.round(gps.accuracyM),
+      })
+    : t('interview.finished.noPosition');
+
+  return (
+    <Card>
+      {Boolean(title) && (
+        <SurveyText role="heading" variant="heading">
+          {title}
+        </SurveyText>
+      )}
+      <PillRow>
+        <StatusPill status={status} />
+        <Pill label={t('interview.finished.version', { surveyVersion })} />
+      </PillRow>
+      <AppText variant="caption" color="textSecondary">
+        {t(`interview.finished.status.${status}`)}
+      </AppText>
+      <View style={styles.facts}>
+        <Fact
+          icon="play-outline"
+          text={t('interview.finished.startedAt', {
+            time: formatDateTime(startedAt),
+          })}
+        />
+        <Fact
+          icon="flag-outline"
+          text={t('interview.finished.completedAt', {
+            time: formatDateTime(completedAt),
+          })}
+        />
+        <Fact icon="location-outline" text={position} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.sm },
+  fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Banner } from '../../components/Banner.js';
+import { saveInterview } from '../../controllers/interviewAutosave.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { selectSaveStatus } from '../../redux/interviewSelectors.js';
+import { spacing } from '../../theme/tokens.js';
+import { ScrollTarget } from './scrolling/ScrollTarget.js';
+
+export function SaveFailureBanner() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const saveStatus = useSelector(selectSaveStatus);
+  const save = useAsyncAction(() => dispatch(saveInterview()));
+
+  if (saveStatus !== 'failed') {
+    return null;
+  }
+  return (
+    <ScrollTarget style={styles.container}>
+      <Banner
+        tone="error"
+        title={t('interview.saveFailure.title')}
+        message={t('interview.saveFailure.message')}
+        action={{
+          label: t('common.retry'),
+          onPress: save.run,
+          isLoading: save.isRunning,
+        }}
+      />
+    </ScrollTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { showToast } from '../../../components/toast.js';
+import { selectCascadeNode } from '../../../controllers/cascade.js';
+import { selectCascadeLevels } from '../../../redux/interviewSelectors.js';
+import { ClearAnswerButton } from '../controls/ClearAnswerButton.js';
+import { InputError } from '../controls/InputError.js';
+import { QuestionLayout } from '../controls/QuestionLayout.js';
+import { SelectField } from '../controls/SelectField.js';
+import { SurveyText } from '../controls/SurveyText.js';
+import { CascadeSheet } from './cascade/CascadeSheet.js';
+
+export function CascadeInput({ question, input, error }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const levels = useSelector(state => selectCascadeLevels(state, question.id));
+  const [openLevelIndex, setOpenLevelIndex] = useState(null);
+  const nodeIds = input.value ?? [];
+  const labels = input.labels ?? [];
+  // A branch may end before the list's last level.
+  const shownLevels = input.isLeaf ? levels.slice(0, nodeIds.length) : levels;
+
+  function selectNode(node) {
+    dispatch(selectCascadeNode(question.id, openLevelIndex, node)).catch(() =>
+      showToast(t('interview.cascade.loadFailed'), 'error'),
+    );
+  }
+
+  return (
+    <QuestionLayout
+      question={question}
+      instruction={t('interview.cascade.instruction')}
+    >
+      {shownLevels.map((level, levelIndex) => (
+        <View key={levelIndex} style={styles.level}>
+          <SurveyText aria-hidden variant="label">
+            {level}
+          </SurveyText>
+          <SelectField
+            label={level}
+            value={labels[levelIndex]}
+            placeholder={t('interview.cascade.choose')}
+            isDisabled={levelIndex > nodeIds.length}
+            isInvalid={error !== null && levelIndex === nodeIds.length}
+            onPress={() => setOpenLevelIndex(levelIndex)}
+          />
+          {levelIndex === Math.min(nodeIds.length, shownLevels.length - 1) && (
+            <InputError question={question} error={error} />
+          )}
+        </View>
+      ))}
+      <ClearAnswerButton question={question} input={input} />
+      {openLevelIndex !== null && (
+        <CascadeSheet
+          questionId={question.id}
+          level={levels[openLevelIndex]}
+          parentId={nodeIds[openLevelIndex - 1] ?? null}
+          parentLabel={labels[openLevelIndex - 1]}
+          selectedId={nodeIds[openLevelIndex]}
+          onSelect={selectNode}
+          onClose={() => setOpenLevelIndex(null)}
+        />
+      )}
+    </QuestionLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  level: { gap: 6 },
+});

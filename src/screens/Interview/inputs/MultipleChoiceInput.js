@@ -1,0 +1,26 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { toggleOption } from '../../../controllers/interviewInput.js';
+import { ChoiceList } from './choice/ChoiceList.js';
+
+export function MultipleChoiceInput({ question, input, error }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toggle = useCallback(
+    optionId => dispatch(toggleOption(question.id, optionId)),
+    [dispatch, question.id],
+  );
+
+  return (
+    <ChoiceList
+      question={question}
+      input={input}
+      error={error}
+      instruction={t('interview.choice.chooseMany')}
+      optionRole="checkbox"
+      selectedIds={input.value ?? []}
+      onPressOption={toggle}
+    />
+  );
+}
