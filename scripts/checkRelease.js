@@ -1,5 +1,5 @@
 // Runs the parts of a release build that need no Android or Apple SDK.
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { findBundleProblems } from './findBundleProblems.js';
@@ -27,12 +27,16 @@ function readJson(file) {
 }
 
 /** Returns the command's standard output; throws when it exits non-zero. */
-function runReactNative(...args) {
-  return execFileSync(
+function runReactNative(command, ...args) {
+  const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    [getPackagePath('react-native/cli.js'), ...args],
+    [getPackagePath('react-native/cli.js'), command, ...args],
     { cwd: ROOT_DIRECTORY, encoding: 'utf8' },
   );
+  if (status !== 0) {
+    throw new Error(`react-native ${command} failed:\n${stderr || stdout}`);
+  }
+  return stdout;
 }
 
 function isNativePackage(name) {

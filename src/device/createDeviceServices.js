@@ -13,7 +13,7 @@ import { networkStatus } from './networkStatus.js';
 import { createNotifications } from './notifications.js';
 import { openDatabase } from './openDatabase.js';
 import { permissions } from './permissions.js';
-import { photoPicker } from './photoPicker.js';
+import { createPhotoPicker } from './photoPicker.js';
 import { shareSheet } from './shareSheet.js';
 
 /** Every device adapter of a phone. An entry point calls it once. */
@@ -34,7 +34,7 @@ export function createDeviceServices() {
     notifications: createNotifications(),
     openDatabase,
     permissions,
-    photoPicker,
+    photoPicker: createPhotoPicker({ fileSystem }),
     shareSheet,
   };
 }

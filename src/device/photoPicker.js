@@ -25,25 +25,44 @@ function parseResult({ didCancel, errorCode, errorMessage, assets }) {
   return { uri: assets[0].uri };
 }
 
-/** A result's `uri` is a temporary file that still has its EXIF data. */
-export const photoPicker = {
-  async capturePhoto() {
-    // Without the permission the picker fails on Android, and shows a black
-    // viewfinder on iOS.
-    const status = await request(
-      Platform.OS === 'ios'
-        ? PERMISSIONS.IOS.CAMERA
-        : PERMISSIONS.ANDROID.CAMERA,
+/** Without access the picker fails on Android, and stays black on iOS. */
+async function requestCameraAccess() {
+  const status = await request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  );
+  if (status !== RESULTS.GRANTED) {
+    throw new DeviceError(
+      'camera-denied',
+      `The camera permission is ${status}`,
     );
-    if (status !== RESULTS.GRANTED) {
-      throw new DeviceError(
-        'camera-denied',
-        `The camera permission is ${status}`,
-      );
-    }
-    return parseResult(await launchCamera(PICKER_OPTIONS));
-  },
+  }
+}
 
-  /** The system photo picker needs no permission on either platform. */
-  pickPhoto: async () => parseResult(await launchImageLibrary(PICKER_OPTIONS)),
-};
+/** A result's `uri` still has its EXIF data; the caller deletes it from the cache. */
+export function createPhotoPicker({ fileSystem }) {
+  /** The library writes to the cache on Android, but to tmp/ on iOS. */
+  async function moveToCache(photo) {
+    if (photo === null || Platform.OS !== 'ios') {
+      return photo;
+    }
+    const path = `${fileSystem.cacheDirectory}/${photo.uri.split('/').pop()}`;
+    try {
+      await fileSystem.copyFile(photo.uri, path);
+    } finally {
+      await fileSystem.deletePath(photo.uri);
+    }
+    return { uri: fileSystem.getUri(path) };
+  }
+
+  return {
+    async capturePhoto() {
+      await requestCameraAccess();
+      return moveToCache(parseResult(await launchCamera(PICKER_OPTIONS)));
+    },
+
+    /** The system photo picker needs no permission on either platform. */
+    async pickPhoto() {
+      return moveToCache(parseResult(await launchImageLibrary(PICKER_OPTIONS)));
+    },
+  };
+}

@@ -1,6 +1,7 @@
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { request } from 'react-native-permissions';
-import { photoPicker } from './photoPicker.js';
+import { createPhotoPicker } from './photoPicker.js';
 
 jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
@@ -12,7 +13,18 @@ jest.mock('react-native-permissions', () =>
 
 const PHOTO = { uri: 'file:///cache/photo.jpg' };
 
+const fileUris = new Set();
+const photoPicker = createPhotoPicker({
+  fileSystem: {
+    cacheDirectory: '/cache',
+    getUri: path => `file://${path}`,
+    copyFile: async (source, path) => fileUris.add(`file://${path}`),
+    deletePath: async uri => fileUris.delete(uri),
+  },
+});
+
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   request.mockResolvedValue('granted');
   launchCamera.mockResolvedValue({ assets: [{ ...PHOTO, width: 4000 }] });
   launchImageLibrary.mockResolvedValue({ assets: [PHOTO] });
@@ -20,6 +32,15 @@ beforeEach(() => {
 
 test('returns the URI of the captured photo', async () => {
   expect(await photoPicker.capturePhoto()).toEqual(PHOTO);
+});
+
+test('moves an iOS photo from the temporary directory to the cache', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const uri = 'file:///tmp/photo.jpg';
+  fileUris.add(uri);
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri }] });
+  expect(await photoPicker.pickPhoto()).toEqual(PHOTO);
+  expect([...fileUris]).toEqual([PHOTO.uri]);
 });
 
 test('returns null when the picker is cancelled', async () => {
