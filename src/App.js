@@ -1,0 +1,84 @@
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Provider, useDispatch, useSelector } from 'react-redux';
+import { ErrorBoundary } from './components/ErrorBoundary.js';
+import { ToastHost } from './components/toast.js';
+import { exitInterview } from './controllers/interview.js';
+import { PlatformContext } from './hooks/PlatformContext.js';
+import { ReducedMotionProvider } from './hooks/useReducedMotion.js';
+import { AppNavigator } from './navigation/AppNavigator.js';
+import { selectPreferences } from './redux/deviceSlice.js';
+import { selectStartupStatus } from './redux/sessionSlice.js';
+import { ConfigurationErrorScreen } from './screens/Startup/ConfigurationErrorScreen.js';
+import { CrashScreen } from './screens/Startup/CrashScreen.js';
+import { StartupScreen } from './screens/Startup/StartupScreen.js';
+import { AppThemeProvider } from './theme/AppThemeProvider.js';
+import { commonStyles } from './theme/commonStyles.js';
+
+/** `platform` is the value of PlatformContext. */
+export function App({ store, i18n, platform }) {
+  return (
+    <Provider store={store}>
+      <PlatformContext value={platform}>
+        <AppContent i18n={i18n} />
+      </PlatformContext>
+    </Provider>
+  );
+}
+
+/** Replaces App in a build that has no Firebase settings. */
+export function ConfigurationErrorApp({ i18n, missingKeys }) {
+  return (
+    <UiProviders i18n={i18n} appearance="system">
+      <ConfigurationErrorScreen missingKeys={missingKeys} />
+    </UiProviders>
+  );
+}
+
+function AppContent({ i18n }) {
+  const dispatch = useDispatch();
+  const appearance = useSelector(state => selectPreferences(state).appearance);
+  const startupStatus = useSelector(selectStartupStatus);
+  return (
+    <UiProviders i18n={i18n} appearance={appearance}>
+      <ErrorBoundary
+        Fallback={CrashScreen}
+        // An open interview would be shown again, and could be the cause.
+        onBeforeRestart={() => dispatch(exitInterview())}
+      >
+        {startupStatus === 'ready' ? (
+          <AppNavigator />
+        ) : (
+          <StartupScreen status={startupStatus} />
+        )}
+      </ErrorBoundary>
+      <ToastHost />
+    </UiProviders>
+  );
+}
+
+function UiProviders({ i18n, appearance, children }) {
+  return (
+    <GestureHandlerRootView style={commonStyles.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <AppThemeProvider appearance={appearance}>
+              <ReducedMotionProvider>
+                {/* Every screen has a dark blue top edge in both themes. */}
+                <StatusBar barStyle="light-content" />
+                {children}
+              </ReducedMotionProvider>
+            </AppThemeProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

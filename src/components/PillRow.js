@@ -1,0 +1,10 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens.js';
+
+export function PillRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

@@ -1,0 +1,21 @@
+import { Children } from 'react';
+import { View } from 'react-native';
+import { CardSegment } from './CardSegment.js';
+
+/** A card of rows with dividers between them. */
+export function RowGroup({ children }) {
+  const rows = Children.toArray(children);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <CardSegment
+          key={row.key}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
+        >
+          {row}
+        </CardSegment>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow.js';
+import { loadStorageUsage } from '../../controllers/storageUsage.js';
+import { useFormatters } from '../../hooks/useFormatters.js';
+import { useThunkResult } from '../../hooks/useThunkResult.js';
+
+export function StorageRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatBytes } = useFormatters();
+  const { data: usage, error, reload } = useThunkResult(loadStorageUsage);
+
+  // The Storage screen can free space.
+  useEffect(
+    () => navigation.addListener('focus', reload),
+    [navigation, reload],
+  );
+
+  const placeholder = error ? t('storage.loadFailed') : t('storage.measuring');
+  return (
+    <ListRow
+      icon="server-outline"
+      title={t('storage.title')}
+      subtitle={
+        usage
+          ? [
+              t('storage.used', { size: formatBytes(usage.usedBytes) }),
+              t('storage.free', { size: formatBytes(usage.freeBytes) }),
+            ].join(' · ')
+          : placeholder
+      }
+      onPress={() => navigation.navigate('Storage')}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { Logo } from '../../components/Logo.js';
+import { restoreSession } from '../../controllers/session.js';
+import { createStyleHook } from '../../theme/createStyleHook.js';
+import { ProblemScreen } from './ProblemScreen.js';
+
+/** The size of the logo on the native launch screens. */
+const LAUNCH_LOGO_SIZE = 96;
+
+/** `status` is any startup status except 'ready'. */
+export function StartupScreen({ status }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const styles = useStyles();
+
+  if (status === 'newerFormat') {
+    return (
+      <ProblemScreen
+        icon="arrow-up-circle-outline"
+        title={t('startup.newerFormat.title')}
+        message={t('startup.newerFormat.message')}
+      />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <ProblemScreen
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('startup.failed.title')}
+        message={t('startup.failed.message')}
+        action={{
+          icon: 'refresh',
+          label: t('common.retry'),
+          onPress: () => dispatch(restoreSession()),
+        }}
+      />
+    );
+  }
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.launch}
+    >
+      <Logo size={LAUNCH_LOGO_SIZE} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(colors => ({
+  launch: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.header,
+  },
+}));
