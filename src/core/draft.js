@@ -5,7 +5,7 @@ import isEqual from 'lodash-es/isEqual.js';
 import { getEntry, isAnswered } from './answers.js';
 import { buildDraftLabel } from './draftLabel.js';
 import { moveAfterConfirm } from './draftNavigation.js';
-import { getDraftPath } from './draftPath.js';
+import { getDraftPath, replaceAnswer } from './draftPath.js';
 import { parseInput, toInput } from './inputs.js';
 import { getQuestion } from './questions.js';
 import { isDraftTooLarge, isResponseTooLarge } from './responseSize.js';
@@ -117,7 +117,7 @@ export function confirmDraftInput(survey, draft) {
   }
   const confirmedDraft = updateDerivedFields(survey, {
     ...draft,
-    answers: { ...draft.answers, [question.id]: answer },
+    answers: replaceAnswer(survey, draft, question, answer),
     pendingInputs: omitEntry(draft.pendingInputs, question.id),
   });
   return isResponseTooLarge(confirmedDraft)

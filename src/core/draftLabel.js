@@ -1,17 +1,23 @@
+import groupBy from 'lodash-es/groupBy.js';
+
 import { getEntry, isAnswered } from './answers.js';
 import { getDraftPath } from './draftPath.js';
+import { memoizeByObject } from './memoizeByObject.js';
 
 const MAX_PART_LENGTH = 60;
 
+const groupQuestionsByType = memoizeByObject(questions =>
+  groupBy(questions, 'type'),
+);
+
 function findFirstInput(survey, draft, questionType) {
   const path = getDraftPath(survey, draft);
-  for (const { id, type } of survey.questions) {
-    if (type === questionType) {
-      const input =
-        getEntry(draft.pendingInputs, id) ?? getEntry(draft.answers, id);
-      if (isAnswered(input) && path.includes(id)) {
-        return input;
-      }
+  const questions = groupQuestionsByType(survey.questions)[questionType] ?? [];
+  for (const { id } of questions) {
+    const input =
+      getEntry(draft.pendingInputs, id) ?? getEntry(draft.answers, id);
+    if (isAnswered(input) && path.includes(id)) {
+      return input;
     }
   }
   return undefined;

@@ -1,4 +1,6 @@
 import { getEntry } from './answers.js';
+import { memoizeByObject } from './memoizeByObject.js';
+import { evaluateRule } from './operators.js';
 import { END } from './questions.js';
 import { computePath } from './skipLogic.js';
 
@@ -10,6 +12,29 @@ export function getDraftPath(survey, { answers }) {
     pathsByAnswers.set(answers, computePath(survey, answers));
   }
   return pathsByAnswers.get(answers);
+}
+
+const listSkipRules = memoizeByObject(questions =>
+  questions.flatMap(({ skipRules }) => skipRules),
+);
+
+/**
+ * Returns the draft's answers with `answer` confirmed. They keep the cached
+ * path unless the answer changes the outcome of a rule.
+ */
+export function replaceAnswer(survey, draft, question, answer) {
+  const answers = { ...draft.answers, [question.id]: answer };
+  const previousAnswer = getEntry(draft.answers, question.id);
+  const isPathUnchanged = listSkipRules(survey.questions).every(
+    rule =>
+      rule.questionId !== question.id ||
+      evaluateRule(rule, question, answer) ===
+        evaluateRule(rule, question, previousAnswer),
+  );
+  if (isPathUnchanged) {
+    pathsByAnswers.set(answers, getDraftPath(survey, draft));
+  }
+  return answers;
 }
 
 /** Returns the first question on the path with no confirmed answer, or END. */

@@ -1,16 +1,15 @@
+import { memoizeByObject } from './memoizeByObject.js';
+
 /** The skip target, and the draft position, after the last question. */
 export const END = 'END';
 
-const indexesByQuestionList = new WeakMap();
+const getIndexesById = memoizeByObject(
+  questions => new Map(questions.map(({ id }, index) => [id, index])),
+);
 
 /** Returns the question's index in `survey.questions`, or undefined. */
 export function getQuestionIndex({ questions }, questionId) {
-  let indexes = indexesByQuestionList.get(questions);
-  if (!indexes) {
-    indexes = new Map(questions.map(({ id }, index) => [id, index]));
-    indexesByQuestionList.set(questions, indexes);
-  }
-  return indexes.get(questionId);
+  return getIndexesById(questions).get(questionId);
 }
 
 export function getQuestion(survey, questionId) {

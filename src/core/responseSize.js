@@ -25,6 +25,11 @@ export function isResponseTooLarge({ answers, attachments }) {
   return isLargerThan(answers, MAX_RESPONSE_BYTES - overheadBytes);
 }
 
+/** Measures the answers, which are within their own limit, only if needed. */
 export function isDraftTooLarge(draft) {
-  return isLargerThan(draft, MAX_DRAFT_BYTES);
+  const draftWithoutAnswers = { ...draft, answers: null };
+  return (
+    isLargerThan(draftWithoutAnswers, MAX_DRAFT_BYTES - MAX_RESPONSE_BYTES) &&
+    isLargerThan(draft, MAX_DRAFT_BYTES)
+  );
 }
