@@ -82,6 +82,7 @@ export class ResponseUpload {
 
   async sendAttachment({ id, questionId, relativePath, mimeType, sizeBytes }) {
     const { dispatch, services, storage } = this.context;
+    const { interviewerId, workspaceId } = this.response;
     const onProgress = sentBytes =>
       dispatch(
         transferProgressed({
@@ -98,7 +99,13 @@ export class ResponseUpload {
           mimeType,
           this.responseId,
           questionId,
-          { sizeBytes, onProgress, signal: this.signal },
+          {
+            interviewerId,
+            workspaceId,
+            sizeBytes,
+            onProgress,
+            signal: this.signal,
+          },
         ),
       );
       await this.updateAttachment(id, { status: 'uploaded', remoteKey });
@@ -120,9 +127,11 @@ export class ResponseUpload {
     });
   }
 
-  sendDocument() {
+  async sendDocument() {
+    // The record can lack a remote key that an earlier attempt failed to store.
+    await this.sendAttachments();
     const document = buildResponseDocument(this.response);
-    return this.send(() =>
+    await this.send(() =>
       this.context.services.responseApi.writeResponse(
         this.responseId,
         document,
