@@ -26,7 +26,7 @@ export function DraftNoteField() {
   return (
     <TextField
       label={t('interview.exit.noteLabel')}
-      placeholder={t('interview.exit.notePlaceholder')}
+      placeholder={t('surveys.note.placeholder')}
       value={note}
       maxLength={MAX_NOTE_LENGTH}
       enterKeyHint="done"

@@ -11,7 +11,7 @@ import {
 } from '../../redux/interviewSelectors.js';
 
 /**
- * The steps of leaving an unfinished interview. `openSheet` is null, 'exit',
+ * The steps of leaving an unfinished interview. `step` is null, 'save',
  * 'delete' (its confirmation) or 'unsaved' (the draft could not be stored).
  */
 export function useExitFlow() {
@@ -21,10 +21,12 @@ export function useExitFlow() {
   const responseId = useSelector(selectInterviewId);
   const survey = useSelector(selectInterviewSurvey);
   const saveStatus = useSelector(selectSaveStatus);
-  const [openSheet, setOpenSheet] = useState(null);
+  const [step, setStep] = useState(null);
 
-  const showSurvey = () =>
+  function showSurvey() {
+    setStep(null);
     navigation.popTo('SurveyDetail', { surveyId: survey.id });
+  }
 
   async function exit(options) {
     try {
@@ -32,26 +34,27 @@ export function useExitFlow() {
         showSurvey();
       }
     } catch {
-      setOpenSheet('unsaved');
+      setStep('unsaved');
     }
   }
 
   async function deleteAndExit() {
     try {
       await dispatch(deleteDraft(responseId));
+      showToast(t('surveys.deletion.done'));
       showSurvey();
     } catch {
-      showToast(t('interview.exit.deleteFailed'), 'error');
+      showToast(t('surveys.deletion.failed'), 'error');
     }
   }
 
   function requestExit() {
     if (saveStatus === 'saved') {
-      setOpenSheet('exit');
+      setStep('save');
     } else {
       exit();
     }
   }
 
-  return { openSheet, setOpenSheet, requestExit, exit, deleteAndExit };
+  return { step, setStep, requestExit, exit, deleteAndExit };
 }

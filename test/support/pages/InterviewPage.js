@@ -1,23 +1,27 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DOUBLE_TAP_WINDOW_MS } from '../../../src/core/index.js';
-import { pressButton, typeText } from './actions.js';
+import {
+  pressButton,
+  pressElement,
+  runAndSettle,
+  typeText,
+} from './actions.js';
 
 /** Lets the next Continue or Finish count as a separate tap. */
 export function passDoubleTapWindow(phone) {
-  return act(() => phone.clock.advance(DOUBLE_TAP_WINDOW_MS));
-}
-
-async function pressOption(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  return runAndSettle(() => phone.clock.advance(DOUBLE_TAP_WINDOW_MS));
 }
 
 export const InterviewPage = {
   findQuestion: label => screen.findByRole('heading', { name: label }),
 
-  /** Presses a single choice option, a scale point or a matrix cell. */
-  choose: label => pressOption('radio', label),
+  getOptionLabels: () =>
+    screen.getAllByRole('radio').map(option => option.props.accessibilityLabel),
 
-  toggle: label => pressOption('checkbox', label),
+  /** Presses a single choice option, a scale point or a matrix cell. */
+  choose: label => pressElement('radio', label),
+
+  toggle: label => pressElement('checkbox', label),
 
   /** Types into the field of the text or number question `label`. */
   typeAnswer: (label, text) => typeText(label, text),
@@ -37,8 +41,13 @@ export const InterviewPage = {
     await screen.findByRole('img', { name: 'Attached photo' });
   },
 
-  /** With no input since the last Continue, call `passDoubleTapWindow` first. */
   pressContinue: () => pressButton('Continue'),
+
+  /** Presses Continue with no input, as a tap of its own. */
+  async skipQuestion(phone) {
+    await passDoubleTapWindow(phone);
+    await InterviewPage.pressContinue();
+  },
 
   pressBack: () => pressButton('Back'),
 
