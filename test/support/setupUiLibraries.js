@@ -1,3 +1,4 @@
+import '@shopify/flash-list/jestSetup.js';
 import 'react-native-gesture-handler/jestSetup.js';
 
 jest.mock('react-native-keyboard-controller', () =>

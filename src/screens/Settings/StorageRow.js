@@ -27,8 +27,11 @@ export function StorageRow() {
         usage
           ? [
               t('storage.used', { size: formatBytes(usage.usedBytes) }),
-              t('storage.free', { size: formatBytes(usage.freeBytes) }),
-            ].join(' · ')
+              usage.freeBytes !== null &&
+                t('storage.free', { size: formatBytes(usage.freeBytes) }),
+            ]
+              .filter(Boolean)
+              .join(' · ')
           : placeholder
       }
       onPress={() => navigation.navigate('Storage')}

@@ -69,9 +69,12 @@ function UsageCard({ usage }) {
       <CardHeading
         icon="server-outline"
         title={t('storage.usedByApp', { size: formatBytes(usage.usedBytes) })}
-        subtitle={t('storage.freeOnPhone', {
-          size: formatBytes(usage.freeBytes),
-        })}
+        subtitle={
+          usage.freeBytes !== null &&
+          t('storage.freeOnPhone', {
+            size: formatBytes(usage.freeBytes),
+          })
+        }
       />
     </Card>
   );
