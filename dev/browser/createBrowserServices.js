@@ -7,6 +7,7 @@ import { FakePush } from '../FakePush.js';
 import { appState } from './appState.js';
 import { backgroundTasks } from './backgroundTasks.js';
 import { BrowserFileSystem } from './BrowserFileSystem.js';
+import { colorScheme } from './colorScheme.js';
 import { geolocation } from './geolocation.js';
 import { createImageResizer } from './imageResizer.js';
 import { keychain } from './keychain.js';
@@ -25,6 +26,7 @@ export async function createBrowserServices() {
     appState,
     backgroundTasks,
     clock,
+    colorScheme,
     createId,
     deviceInfo: { appVersion: '1.0' },
     documentPicker: createDocumentPicker(fileSystem),

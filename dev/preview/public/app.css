@@ -43,7 +43,7 @@ body > [style*='safe-area-inset'] {
 
 .system-dialog,
 .notification {
-  color-scheme: light dark;
+  color-scheme: var(--system-color-scheme);
   box-sizing: border-box;
   border: 0;
   background: light-dark(#f7f8fc, #2b303a);
