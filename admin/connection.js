@@ -1,7 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { deleteApp, initializeApp } from 'firebase-admin/app';
+import {
+  applicationDefault,
+  deleteApp,
+  initializeApp,
+} from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { AdminError } from './AdminError.js';
+
+/** Reports missing or refused credentials for a real project before any operation starts. */
+export async function assertCredentials() {
+  try {
+    await applicationDefault().getAccessToken();
+  } catch (error) {
+    throw new AdminError(
+      `No usable credentials. Set GOOGLE_APPLICATION_CREDENTIALS to a service account key file. Cause: ${error.message}`,
+    );
+  }
+}
 
 /**
  * Opens the Admin SDK clients that every operation takes as its first argument.

@@ -4,7 +4,7 @@ export {
   readCascadeListFile,
 } from './cascadeLists/cascadeCsv.js';
 export { publishCascadeList } from './cascadeLists/publishCascadeList.js';
-export { openConnection } from './connection.js';
+export { assertCredentials, openConnection } from './connection.js';
 export { publishSurvey } from './surveys/publishSurvey.js';
 export {
   assignSurvey,

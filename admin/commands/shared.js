@@ -40,6 +40,9 @@ export function createProgressReporter(description) {
 export async function runConnected(command, operation) {
   const projectId = await selectTarget(command.optsWithGlobals(), process.env);
   const admin = await import('../index.js');
+  if (!process.env.FIRESTORE_EMULATOR_HOST) {
+    await admin.assertCredentials();
+  }
   const connection = admin.openConnection({ projectId });
   try {
     return await operation(admin, connection);

@@ -28,7 +28,7 @@ async function assertListening(name, address) {
 async function setDevEmulatorHosts(environment) {
   const { emulators } = JSON.parse(await readFile(FIREBASE_JSON_URL, 'utf8'));
   for (const [name, variable] of Object.entries(HOST_VARIABLES)) {
-    environment[variable] ||= `${emulators[name].host}:${emulators[name].port}`;
+    environment[variable] = `${emulators[name].host}:${emulators[name].port}`;
   }
 }
 
@@ -47,7 +47,9 @@ export async function selectTarget({ project, emulators }, environment) {
     for (const [name, variable] of Object.entries(HOST_VARIABLES)) {
       await assertListening(name, environment[variable]);
     }
-    return project ?? environment.GCLOUD_PROJECT ?? DEV_PROJECT_ID;
+    return emulators
+      ? DEV_PROJECT_ID
+      : project ?? environment.GCLOUD_PROJECT ?? DEV_PROJECT_ID;
   }
   if (unsetVariables.length < variables.length) {
     throw new AdminError(

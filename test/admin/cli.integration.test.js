@@ -90,6 +90,22 @@ describe('without a target', () => {
   });
 });
 
+test('a real project is refused when its key file is missing', async () => {
+  const environment = {
+    GOOGLE_APPLICATION_CREDENTIALS: workspace.getPath('missing.json'),
+  };
+  expect(
+    await runCli(['get-status', '--workspace=a', '--project=real'], {
+      environment,
+    }),
+  ).toMatchObject({
+    exitCode: 1,
+    stderr: expect.stringMatching(
+      /^error: No usable credentials.*missing\.json/,
+    ),
+  });
+});
+
 describe('selectTarget', () => {
   test('refuses one emulator variable without the other', async () => {
     const { FIRESTORE_EMULATOR_HOST } = EMULATOR_ENVIRONMENT;
