@@ -10,22 +10,30 @@ const READ_URL_PATTERN = /:(batchGet|runQuery)(\?|$)/;
 const transportsByOrigin = new Map();
 const platformFetch = globalThis.fetch;
 
+/**
+ * Returns the members of Response that Auth and Firestore Lite read. A failure
+ * is reported by `json()`, which both take for a network error: when `fetch`
+ * itself rejects, Auth leaves its own timeout running and Firestore logs an error.
+ */
 async function fetchThroughTransport(transport, url, options) {
   const { method, headers, body } = options;
-  const reply = await transport({
-    method,
-    url,
-    headers,
-    body,
-    maxReplyBytes: READ_URL_PATTERN.test(url) ? MAX_READ_REPLY_BYTES : 0,
-  });
-  const replyBody = parseFirebaseReply(url, reply);
-  // The members of Response that Auth and Firestore Lite read.
-  return {
-    ok: isSuccessStatus(reply.status),
-    status: reply.status,
-    json: async () => replyBody,
-  };
+  const maxReplyBytes = READ_URL_PATTERN.test(url) ? MAX_READ_REPLY_BYTES : 0;
+  try {
+    const reply = await transport({
+      method,
+      url,
+      headers,
+      body,
+      maxReplyBytes,
+    });
+    return {
+      ok: isSuccessStatus(reply.status),
+      status: reply.status,
+      json: async () => parseFirebaseReply(url, reply),
+    };
+  } catch (error) {
+    return { ok: false, status: 0, json: () => Promise.reject(error) };
+  }
 }
 
 globalThis.fetch = (resource, options) => {

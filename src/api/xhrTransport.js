@@ -77,11 +77,12 @@ export function createXhrTransport({
       for (const [name, value] of Object.entries(headers)) {
         request.setRequestHeader(name, value);
       }
+      // On Android `loaded` passes `total`: React Native counts each byte twice.
       request.upload.onprogress = ({ loaded, total }) => {
         restartIdleTimer(
-          loaded === total ? Math.min(total, MAX_SOCKET_BUFFER_BYTES) : 0,
+          loaded >= total ? Math.min(total, MAX_SOCKET_BUFFER_BYTES) : 0,
         );
-        onUploadProgress?.(loaded);
+        onUploadProgress?.(Math.min(loaded, total));
       };
       request.onprogress = () => restartIdleTimer();
       request.ontimeout = handleTimeout;

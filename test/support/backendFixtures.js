@@ -1,6 +1,7 @@
 // Accounts and documents for a FakeBackend or the emulators. Ids are unique, so
 // that tests can share the emulators.
 import { randomUUID } from 'node:crypto';
+import { createFakeDevices } from './fakeDevices.js';
 
 export const PASSWORD = 'correct horse';
 
@@ -9,13 +10,7 @@ export function createUniqueId(prefix) {
 }
 
 export function createMemoryKeychain() {
-  const items = new Map();
-  return {
-    items,
-    getItem: async key => items.get(key) ?? null,
-    setItem: async (key, text) => items.set(key, text),
-    removeItem: async key => items.delete(key),
-  };
+  return createFakeDevices().keychain;
 }
 
 /** Pass `workspaceId: null` for an account without the claim. */

@@ -1,6 +1,6 @@
-import { createAuthPersistence } from '../../dev/createAuthPersistence.js';
 import { createApi } from '../../src/api/createApi.js';
 import { createXhrTransport } from '../../src/api/xhrTransport.js';
+import { createAuthPersistence } from './createAuthPersistence.js';
 import { getEmulatorConfig } from './emulatorConfig.js';
 import { NodeXMLHttpRequest } from './NodeXMLHttpRequest.js';
 
