@@ -1,8 +1,7 @@
-import { Buffer } from 'node:buffer';
 import isDate from 'lodash-es/isDate.js';
 import isNumber from 'lodash-es/isNumber.js';
 import isString from 'lodash-es/isString.js';
-import { ApiError } from '../../src/core/errors.js';
+import { ApiError, countUtf8Bytes } from '../../src/core/index.js';
 
 const MAX_DOCUMENT_BYTES = 1024 * 1024;
 
@@ -56,7 +55,7 @@ function isStorable(value) {
 export function assertStorable(document) {
   if (
     !isStorable(document) ||
-    Buffer.byteLength(JSON.stringify(document)) > MAX_DOCUMENT_BYTES
+    countUtf8Bytes(JSON.stringify(document)) > MAX_DOCUMENT_BYTES
   ) {
     throw new ApiError('invalid-argument', 'Firestore cannot store this data.');
   }
