@@ -2,7 +2,8 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { findBundleProblems } from './findBundleProblems.js';
+import { DEMO_PROJECT_ID } from '../dev/testLogins.js';
+import { findDevelopmentContent } from './findDevelopmentContent.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/release');
@@ -15,8 +16,11 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** The flags of React Native's Gradle plugin and of its Xcode script. */
-const HERMESC_FLAGS = { android: ['-O', '-output-source-map'], ios: ['-O'] };
+/**
+ * As in Gradle and, with SOURCEMAP_FILE set, in Xcode. The source map takes
+ * about 1 MB of debug information out of the bytecode.
+ */
+const HERMESC_FLAGS = ['-w', '-emit-binary', '-O', '-output-source-map'];
 
 function getPackagePath(...segments) {
   return path.join(ROOT_DIRECTORY, 'node_modules', ...segments);
@@ -64,49 +68,69 @@ function runCodegen() {
   console.log('Codegen: android and ios');
 }
 
-/** Returns the bundle's path. Its source map is beside it. */
-function buildBundle({ entryFile, platform, isDebug }) {
-  const name = `${platform}${isDebug ? '-debug' : ''}.bundle`;
-  const bundlePath = path.join(OUTPUT_DIRECTORY, name);
+/** Returns the bundle's path and the result of `findDevelopmentContent`. */
+function buildBundle({ name, entryFile, platform }) {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${name}.bundle`);
   runReactNative(
     'bundle',
     `--entry-file=${entryFile}`,
     `--platform=${platform}`,
-    `--dev=${isDebug}`,
+    '--dev=false',
     '--minify=false',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
-    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${platform}-assets`)}`,
+    `--assets-dest=${path.join(OUTPUT_DIRECTORY, `${name}-assets`)}`,
   );
-  return bundlePath;
-}
-
-/** Returns the size of the bytecode. */
-function compileBundle(bundlePath, flags) {
-  const bytecodePath = `${bundlePath}.hbc`;
-  execFileSync(
-    getPackagePath('hermes-compiler/hermesc', HERMESC_PATHS[process.platform]),
-    ['-w', '-emit-binary', ...flags, '-out', bytecodePath, bundlePath],
-  );
-  return fs.statSync(bytecodePath).size;
-}
-
-function checkReleaseBundle(platform) {
-  const entryFile = 'index.js';
-  const bundlePath = buildBundle({ entryFile, platform, isDebug: false });
-  const problems = findBundleProblems({
+  const developmentContent = findDevelopmentContent({
     code: fs.readFileSync(bundlePath, 'utf8'),
     modulePaths: readJson(`${bundlePath}.map`).sources.map(source =>
       path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'),
     ),
   });
-  const byteCount = compileBundle(bundlePath, HERMESC_FLAGS[platform]);
+  return { bundlePath, developmentContent };
+}
+
+/** Returns the size of the bytecode. */
+function compileBundle(bundlePath) {
+  const bytecodePath = `${bundlePath}.hbc`;
+  execFileSync(
+    getPackagePath('hermes-compiler/hermesc', HERMESC_PATHS[process.platform]),
+    [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath],
+  );
+  return fs.statSync(bytecodePath).size;
+}
+
+function checkReleaseBundle(platform) {
+  const { bundlePath, developmentContent } = buildBundle({
+    name: platform,
+    entryFile: 'index.js',
+    platform,
+  });
+  const byteCount = compileBundle(bundlePath);
   console.log(`Release bundle, ${platform}: ${byteCount} bytes of bytecode`);
+  const problems = developmentContent.map(
+    item => `The ${platform} release bundle contains ${item}`,
+  );
   if (byteCount >= MAX_BYTECODE_BYTES) {
-    problems.push(`the bytecode is not under ${MAX_BYTECODE_BYTES} bytes`);
+    problems.push(
+      `The ${platform} bytecode exceeds ${MAX_BYTECODE_BYTES} bytes`,
+    );
   }
-  return problems.map(problem => `${platform}: ${problem}`);
+  return problems;
+}
+
+/** This bundle has development content, so it also proves that the search works. */
+function checkDevelopmentBundle() {
+  const { developmentContent } = buildBundle({
+    name: 'development',
+    entryFile: 'dev/index.js',
+    platform: 'android',
+  });
+  console.log('Development bundle, android: built');
+  return ['dev/FakePush.js', DEMO_PROJECT_ID]
+    .filter(item => !developmentContent.includes(item))
+    .map(item => `The search missed ${item} in the development bundle`);
 }
 
 fs.rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
@@ -116,9 +140,8 @@ runCodegen();
 const problems = [
   ...checkAutolinking(),
   ...PLATFORMS.flatMap(checkReleaseBundle),
+  ...checkDevelopmentBundle(),
 ];
-buildBundle({ entryFile: 'dev/index.js', platform: 'android', isDebug: true });
-console.log('Debug bundle, android: built');
 
 if (problems.length > 0) {
   console.error(problems.join('\n'));

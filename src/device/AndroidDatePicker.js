@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useRef } from 'react';
-import { createPickerDates, formatCalendarDate } from './pickerDates.js';
+import { toCalendarDate } from '../core/calendarDate.js';
+import { createPickerDates } from './pickerDates.js';
 
 /**
  * Opens the dialog once. The library's component form opens it again whenever
@@ -22,7 +23,7 @@ export function AndroidDatePicker(props) {
       positiveButton: { label: labels.confirm },
       negativeButton: { label: labels.cancel },
       onValueChange: (event, date) =>
-        propsRef.current.onConfirm(formatCalendarDate(date)),
+        propsRef.current.onConfirm(toCalendarDate(date)),
       onDismiss: handleCancel,
       onError: handleCancel,
     });

@@ -2,7 +2,8 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createPickerDates, formatCalendarDate } from './pickerDates.js';
+import { toCalendarDate } from '../core/calendarDate.js';
+import { createPickerDates } from './pickerDates.js';
 
 /** The colors of an iOS system sheet, which the native wheels are drawn for. */
 const LIGHT_COLORS = { sheet: '#FFFFFF', title: '#000000', action: '#0040DD' };
@@ -73,7 +74,7 @@ export function IosDatePicker(props) {
               isPrimary
               label={labels.confirm}
               color={colors.action}
-              onPress={() => onConfirm(formatCalendarDate(selectedDate))}
+              onPress={() => onConfirm(toCalendarDate(selectedDate))}
             />
           </View>
         </View>

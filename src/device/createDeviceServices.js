@@ -1,6 +1,7 @@
 import { appState } from './appState.js';
 import { backgroundTasks } from './backgroundTasks.js';
 import { clock } from './clock.js';
+import { colorScheme } from './colorScheme.js';
 import { createId } from './createId.js';
 import { deviceInfo } from './deviceInfo.js';
 import { createDocumentPicker } from './documentPicker.js';
@@ -22,6 +23,7 @@ export function createDeviceServices() {
     appState,
     backgroundTasks,
     clock,
+    colorScheme,
     createId,
     deviceInfo,
     documentPicker: createDocumentPicker({ fileSystem }),
