@@ -7,6 +7,7 @@ import { createBrowserServices } from './browser/createBrowserServices.js';
 import { DatePicker } from './browser/DatePicker.js';
 import { mountApp } from './browser/mountApp.js';
 import { relayPushMessages } from './browser/relayPushMessages.js';
+import { withSessionRevocation } from './browser/sessionRevocation.js';
 
 async function startPreviewApp() {
   const browserServices = await createBrowserServices();
@@ -17,7 +18,11 @@ async function startPreviewApp() {
     createAuthPersistence: getReactNativePersistence,
     transport: withAirplaneMode(createXhrTransport({ XMLHttpRequest })),
   });
-  const services = { ...api, ...browserServices };
+  const services = {
+    ...api,
+    ...browserServices,
+    auth: withSessionRevocation(api.auth),
+  };
   const { store } = registerApp({ services, DatePicker });
   relayPushMessages(services, store);
   mountApp();

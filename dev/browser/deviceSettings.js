@@ -9,6 +9,7 @@ const DEFAULT_SETTINGS = {
   freeMegabytes: 12000,
   /** 'normal', 'slow' or 'failing'. */
   mediaMode: 'normal',
+  revokedUserId: null,
   fontScale: 1,
   /** A CSS color-scheme; 'light dark' follows the computer. */
   colorScheme: 'light dark',

@@ -1,8 +1,7 @@
 import { useState } from 'react';
+import { updateDeviceSettings } from '../browser/deviceSettings.js';
 import { TEST_LOGINS } from '../testLogins.js';
 import { Card, Row, SelectRow, SwitchRow } from './controls.js';
-
-const REVOCATION_HINT = 'Restart the app to have it notice now.';
 
 function Notice({ message, isError }) {
   return (
@@ -54,20 +53,31 @@ function Actions({ overview, selectEmail, runAction }) {
 
   const requestSync = () =>
     runAction('requestSync', { workspaceId }, 'Requested a sync.');
+
+  async function runRevokingAction(name, parameters, message) {
+    const hint = 'The app notices at its next sync.';
+    if (await runAction(name, parameters, `${message} ${hint}`)) {
+      updateDeviceSettings({ revokedUserId: overview.userId });
+    }
+  }
   const changePassword = () =>
-    runAction(
+    runRevokingAction(
       'setPassword',
       { email, password },
-      `Changed the password. ${REVOCATION_HINT}`,
+      'Changed the password.',
     );
   const setDisabled = isDisabled =>
-    runAction(
-      'setUserDisabled',
-      { email, isDisabled },
-      isDisabled
-        ? `Disabled the account. ${REVOCATION_HINT}`
-        : 'Enabled the account.',
-    );
+    isDisabled
+      ? runRevokingAction(
+          'setUserDisabled',
+          { email, isDisabled },
+          'Disabled the account.',
+        )
+      : runAction(
+          'setUserDisabled',
+          { email, isDisabled },
+          'Enabled the account.',
+        );
 
   return (
     <>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { sendPanelCommand } from '../browser/panelCommands.js';
 import { TEST_LOGINS } from '../testLogins.js';
 
+const EMAIL_KEY = 'doorstep.panelEmail';
 const POLL_INTERVAL_MS = 2000;
 
 async function requestOffice(path, options) {
@@ -15,9 +16,13 @@ async function requestOffice(path, options) {
 
 /** Polls the office's data for the selected account, and runs administrator actions. */
 export function useOffice() {
-  const [email, selectEmail] = useState(TEST_LOGINS[0].email);
+  const [email, selectEmail] = useState(
+    sessionStorage.getItem(EMAIL_KEY) ?? TEST_LOGINS[0].email,
+  );
   const [{ overview, loadError }, setLoadResult] = useState({});
   const [outcome, setOutcome] = useState(null);
+
+  useEffect(() => sessionStorage.setItem(EMAIL_KEY, email), [email]);
 
   // `outcome` is a dependency so that an action's effect shows at once.
   useEffect(() => {
@@ -48,6 +53,7 @@ export function useOffice() {
     }
   }, [overview]);
 
+  /** Resolves with whether the action succeeded. */
   async function runAction(name, parameters, successMessage) {
     try {
       await requestOffice(name, {
@@ -56,8 +62,10 @@ export function useOffice() {
         body: JSON.stringify(parameters),
       });
       setOutcome({ message: successMessage, isError: false });
+      return true;
     } catch (error) {
       setOutcome({ message: error.message, isError: true });
+      return false;
     }
   }
 

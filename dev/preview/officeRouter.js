@@ -1,4 +1,6 @@
 import express from 'express';
+import { Timestamp } from 'firebase-admin/firestore';
+import cloneDeepWith from 'lodash-es/cloneDeepWith.js';
 import {
   AdminError,
   assignSurvey,
@@ -40,11 +42,8 @@ const ACTIONS = {
 };
 
 function formatResponse(snapshot) {
-  return JSON.parse(
-    JSON.stringify(
-      { id: snapshot.id, ...snapshot.data() },
-      (key, value) => value?.toDate?.() ?? value,
-    ),
+  return cloneDeepWith({ id: snapshot.id, ...snapshot.data() }, value =>
+    value instanceof Timestamp ? value.toDate() : undefined,
   );
 }
 
