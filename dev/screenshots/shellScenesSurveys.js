@@ -69,9 +69,6 @@ export const scenes = {
     await app.finishInterviews('water', buildHouseholdInputs('House 5'));
     await app.callOffice('requestSync', SCENE_ACCOUNT.workspaceId);
     await app.dispatch('syncNow');
-    await app.clearFaults();
-    await app.failRequests('writeResponse', { code: 'not-found' });
-    await app.dispatch('syncNow');
     await capture('sync-request');
 
     await app.setDevice({ isAirplaneMode: true, freeMegabytes: 180 });

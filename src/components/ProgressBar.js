@@ -27,7 +27,7 @@ export function ProgressBar({ progress, label }) {
         borderWidth={0}
         borderRadius={BAR_HEIGHT / 2}
         color={colors.accent}
-        unfilledColor={colors.border}
+        unfilledColor={colors.track}
       />
     </View>
   );

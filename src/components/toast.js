@@ -1,6 +1,7 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { commonStyles } from '../theme/commonStyles.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
 import { radius, size, spacing } from '../theme/tokens.js';
@@ -8,24 +9,30 @@ import { AppText } from './AppText.js';
 import { TONE_ICONS } from './Banner.js';
 import { Icon } from './Icon.js';
 
-/** Puts the toast below the header, whose buttons stay reachable. */
-const HEADER_CLEARANCE = 64;
+/** Puts the toast above a screen's footer, whose button stays reachable. */
+const FOOTER_CLEARANCE = size.control + 3 * spacing.gap;
+const VISIBLE_MS = { success: 3000, error: 6000 };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 /** `tone` is 'success' or 'error'. */
 export function showToast(message, tone = 'success') {
-  Toast.show({ type: tone, text1: message });
+  Toast.show({ type: tone, text1: message, visibilityTime: VISIBLE_MS[tone] });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 function ToastMessage({ tone, message }) {
   const styles = useStyles();
   return (
-    <View style={[commonStyles.row, styles.toast]}>
-      <Icon name={TONE_ICONS[tone]} color={tone} />
-      <AppText variant="bodyStrong" style={commonStyles.shrink}>
+    <Pressable
+      role="status"
+      onPress={() => Toast.hide()}
+      style={[commonStyles.row, styles.toast]}
+    >
+      <Icon name={TONE_ICONS[tone]} color="card" />
+      <AppText variant="bodyStrong" color="card" style={commonStyles.shrink}>
         {message}
       </AppText>
-    </View>
+    </Pressable>
   );
 }
 
@@ -37,7 +44,12 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
-    <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_CLEARANCE} />
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+      animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
+    />
   );
 }
 
@@ -46,9 +58,7 @@ const useStyles = createStyleHook(colors => ({
     width: '92%',
     maxWidth: size.contentMaxWidth - 2 * spacing.gutter,
     padding: spacing.gutter,
-    backgroundColor: colors.card,
-    borderWidth: 1,
-    borderColor: colors.border,
+    backgroundColor: colors.text,
     borderRadius: radius.option,
     boxShadow: '0 6px 20px rgba(0, 0, 0, 0.25)',
   },

@@ -6,7 +6,7 @@ const BYTE_UNITS = ['kilobytes', 'megabytes', 'gigabytes'];
 /** Creating an Intl formatter crosses to native code on Hermes: do it once. */
 const getIntlFormats = memoize(locale => ({
   number: new Intl.NumberFormat(locale, { maximumFractionDigits: 20 }),
-  time: new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' }),
+  time: new Intl.DateTimeFormat(locale, { timeStyle: 'short' }),
   dayAndMonth: new Intl.DateTimeFormat(locale, {
     day: 'numeric',
     month: 'short',

@@ -27,6 +27,7 @@ const TEXT_PAIRS = [
   ...combinePairs(['text', 'textSecondary', ...TONES], [...SURFACES, ...TINTS]),
   ...combinePairs(['onHeader', 'onHeaderSecondary'], ['header', 'headerTile']),
   ['onPrimary', 'primary'],
+  ['card', 'text'],
 ];
 const CONTROL_PAIRS = combinePairs(['outline'], [...SURFACES, 'accentTint']);
 

@@ -174,6 +174,7 @@ describe('Progress', () => {
     await phone.setOnline(true);
     await openProgress(phone);
 
+    expect(screen.getByText('Question: Photo 1')).toBeOnTheScreen();
     await pressButton('Attach again');
 
     expect(await listResponses()).toHaveLength(1);

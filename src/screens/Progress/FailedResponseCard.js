@@ -1,15 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CardHeading } from '../../components/CardHeading.js';
-import { showToast } from '../../components/toast.js';
-import { reattachFile } from '../../controllers/attachments.js';
-import { syncNow } from '../../controllers/sync.js';
-import { MAX_ATTACHMENT_BYTES } from '../../core/index.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectSurvey } from '../../redux/surveySelectors.js';
@@ -17,6 +12,7 @@ import { spacing } from '../../theme/tokens.js';
 import { describeError } from '../shared/describeError.js';
 import { getResponseTitle } from '../shared/getResponseTitle.js';
 import { RecoveryExportButton } from '../shared/RecoveryExportButton.js';
+import { ReattachControls } from './ReattachControls.js';
 
 function getRemedy({ code, isPermanent }) {
   if (code === 'attachment-missing') {
@@ -51,7 +47,10 @@ export function FailedResponseCard({ summary }) {
         remedy !== 'retry' && (
           <View style={styles.buttons}>
             {remedy === 'reattach' ? (
-              <ReattachButton summary={summary} />
+              <ReattachControls
+                responseId={id}
+                attachmentId={lastError.attachmentId}
+              />
             ) : (
               <Button
                 variant="tinted"
@@ -81,36 +80,6 @@ export function FailedResponseCard({ summary }) {
         </AppText>
       </View>
     </Card>
-  );
-}
-
-function ReattachButton({ summary }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const { formatBytes } = useFormatters();
-
-  async function reattach() {
-    const { id, lastError } = summary;
-    try {
-      if (await dispatch(reattachFile(id, lastError.attachmentId))) {
-        dispatch(syncNow());
-      }
-    } catch (error) {
-      const message = t(
-        [`progress.attachError.${error.code}`, 'progress.attachError.unknown'],
-        { limit: formatBytes(MAX_ATTACHMENT_BYTES) },
-      );
-      showToast(message, 'error');
-    }
-  }
-
-  return (
-    <Button
-      variant="tinted"
-      icon="attach"
-      label={t('progress.attachAgain')}
-      onPress={reattach}
-    />
   );
 }
 

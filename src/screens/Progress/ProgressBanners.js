@@ -3,7 +3,6 @@ import { Banner } from '../../components/Banner.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { useNow } from '../../hooks/useNow.js';
-import { selectIsOnline } from '../../redux/deviceSlice.js';
 import {
   selectNextAttemptAt,
   selectTotalCounts,
@@ -15,6 +14,7 @@ import {
 } from '../../redux/syncSlice.js';
 import { describeError } from '../shared/describeError.js';
 import { RecoveryExportButton } from '../shared/RecoveryExportButton.js';
+import { selectCanReachOffice } from '../shared/selectCanReachOffice.js';
 import {
   OfflineBanner,
   SignInBanner,
@@ -25,7 +25,7 @@ const MS_PER_MINUTE = 60_000;
 
 export function ProgressBanners() {
   const { t } = useTranslation();
-  const isOnline = useFocusedSelector(selectIsOnline);
+  const canSync = useFocusedSelector(selectCanReachOffice);
   const isSessionExpired = useFocusedSelector(selectIsSessionExpired);
   const failedCount = useFocusedSelector(
     state => selectTotalCounts(state).failed,
@@ -34,7 +34,6 @@ export function ProgressBanners() {
     state => selectSyncStatus(state).lastError,
   );
   const unreadableCount = useFocusedSelector(selectUnreadableCount);
-  const canSync = isOnline && !isSessionExpired;
   return (
     <>
       <OfflineBanner />
@@ -89,7 +88,7 @@ function FailureBanner({ failedCount, canSync }) {
       tone="error"
       isAnnounced={false}
       title={title}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
     />
   );
 }

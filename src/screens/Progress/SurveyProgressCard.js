@@ -5,7 +5,7 @@ import { CardHeading } from '../../components/CardHeading.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { selectSurveyCounts } from '../../redux/responsesSlice.js';
 import { CountPills } from '../shared/CountPills.js';
-import { describeCounts } from '../shared/responseCounts.js';
+import { countAll, describeCounts } from '../shared/responseCounts.js';
 
 export function SurveyProgressCard({ survey }) {
   const { t } = useTranslation();
@@ -13,15 +13,23 @@ export function SurveyProgressCard({ survey }) {
   const counts = useFocusedSelector(state =>
     selectSurveyCounts(state, survey.id),
   );
+  const hasInterviews = countAll(counts) > 0;
+  const summary = hasInterviews
+    ? describeCounts(t, counts)
+    : t('surveys.noInterviews.title');
   return (
     <Card
-      label={`${survey.title}, ${describeCounts(t, counts)}`}
+      label={`${survey.title}, ${summary}`}
       onPress={() =>
         navigation.navigate('SurveyDetail', { surveyId: survey.id })
       }
     >
-      <CardHeading hasChevron title={survey.title} />
-      <CountPills counts={counts} />
+      <CardHeading
+        hasChevron
+        title={survey.title}
+        subtitle={!hasInterviews && summary}
+      />
+      {hasInterviews && <CountPills counts={counts} />}
     </Card>
   );
 }

@@ -43,7 +43,7 @@ export function FinishConfirmation({ surveyId }) {
       isAnnounced
       tone="success"
       title={t('surveys.confirmation.title')}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
       onDismiss={() => dispatch(finishConfirmationCleared())}
     />
   );

@@ -4,8 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
-import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
-import { selectSurveyCounts } from '../../redux/responsesSlice.js';
 import { commonStyles } from '../../theme/commonStyles.js';
 import { spacing } from '../../theme/tokens.js';
 import { CountPills } from '../shared/CountPills.js';
@@ -15,12 +13,9 @@ import {
   describeCounts,
 } from '../shared/responseCounts.js';
 
-export function FinishedInterviewsLink({ surveyId }) {
+export function FinishedInterviewsLink({ surveyId, counts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const counts = useFocusedSelector(state =>
-    selectSurveyCounts(state, surveyId),
-  );
   if (countFinished(counts) === 0) {
     return null;
   }

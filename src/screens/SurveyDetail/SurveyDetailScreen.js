@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { Button } from '../../components/Button.js';
 import { CardSegment } from '../../components/CardSegment.js';
+import { EmptyState } from '../../components/EmptyState.js';
 import { Header } from '../../components/Header.js';
 import { List } from '../../components/List.js';
 import { ListHeader } from '../../components/ListHeader.js';
@@ -17,8 +18,11 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import {
   finishConfirmationCleared,
   selectDrafts,
+  selectFinishConfirmation,
+  selectSurveyCounts,
 } from '../../redux/responsesSlice.js';
 import { selectSurvey } from '../../redux/surveySelectors.js';
+import { countAll } from '../shared/responseCounts.js';
 import { FreeSpaceBanner } from '../shared/StatusBanners.js';
 import { DraftRow } from './DraftRow.js';
 import { DraftSheet } from './DraftSheet.js';
@@ -40,6 +44,20 @@ export function SurveyDetailScreen({ navigation, route }) {
     shallowEqual,
   );
   const [editedDraft, setEditedDraft] = useState(null);
+  const counts = useFocusedSelector(state =>
+    selectSurveyCounts(state, surveyId),
+  );
+  const finishedId = useFocusedSelector(
+    state => selectFinishConfirmation(state)?.responseId,
+  );
+  const listRef = useRef(null);
+
+  // The confirmation is at the top, and a resumed draft can be far below it.
+  useEffect(() => {
+    if (finishedId) {
+      listRef.current?.scrollToTop({ animated: false });
+    }
+  }, [finishedId]);
 
   useEffect(
     () => () => {
@@ -93,6 +111,7 @@ export function SurveyDetailScreen({ navigation, route }) {
   return (
     <Screen header={header} footer={!isEnded && startButton}>
       <List
+        ref={listRef}
         data={drafts}
         keyExtractor={getDraftId}
         renderItem={renderDraft}
@@ -107,7 +126,17 @@ export function SurveyDetailScreen({ navigation, route }) {
             )}
           </ListHeader>
         }
-        ListFooterComponent={<FinishedInterviewsLink surveyId={surveyId} />}
+        ListFooterComponent={
+          survey.canStart && countAll(counts) === 0 ? (
+            <EmptyState
+              icon="chatbubbles-outline"
+              title={t('surveys.noInterviews.title')}
+              message={t('surveys.noInterviews.message')}
+            />
+          ) : (
+            <FinishedInterviewsLink surveyId={surveyId} counts={counts} />
+          )
+        }
       />
       {editedDraft && (
         <DraftSheet draft={editedDraft} onClose={() => setEditedDraft(null)} />

@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { commonStyles } from '../../theme/commonStyles.js';
 import { createStyleHook } from '../../theme/createStyleHook.js';
 import { radius, spacing } from '../../theme/tokens.js';
 import { describeError } from '../shared/describeError.js';
+import { selectCanReachOffice } from '../shared/selectCanReachOffice.js';
 
 /** What Survey list shows with no survey: loading, a failure, or none assigned. */
 export function NoSurveys({ listStatus, onRefresh }) {
   const { t } = useTranslation();
+  const canReachOffice = useFocusedSelector(selectCanReachOffice);
   const { hasLoaded, isRefreshing, error } = listStatus;
   const action = {
     icon: 'refresh',
@@ -17,7 +20,7 @@ export function NoSurveys({ listStatus, onRefresh }) {
     onPress: onRefresh,
   };
 
-  if (!hasLoaded && isRefreshing) {
+  if (!hasLoaded && (isRefreshing || (canReachOffice && !error))) {
     return <PlaceholderCards />;
   }
   if (!hasLoaded || error) {

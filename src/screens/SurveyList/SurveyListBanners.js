@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
-import { selectIsOnline } from '../../redux/deviceSlice.js';
 import { selectUnreadableCount } from '../../redux/responsesSlice.js';
-import { selectIsSessionExpired } from '../../redux/syncSlice.js';
 import { describeError } from '../shared/describeError.js';
+import { selectCanReachOffice } from '../shared/selectCanReachOffice.js';
 import {
   FreeSpaceBanner,
   OfflineBanner,
@@ -19,10 +18,7 @@ export function SurveyListBanners({ refreshError }) {
   const navigation = useNavigation();
   const refreshSurveys = useSurveyRefresh();
   const unreadableCount = useFocusedSelector(selectUnreadableCount);
-  // Being offline or signed out has its own banner, which gives the cause.
-  const canReachOffice = useFocusedSelector(
-    state => selectIsOnline(state) && !selectIsSessionExpired(state),
-  );
+  const canReachOffice = useFocusedSelector(selectCanReachOffice);
   const progressAction = {
     label: t('progress.open'),
     onPress: () => navigation.navigate('Progress'),

@@ -9,7 +9,7 @@ export const countFinished = counts => countUnsynced(counts) + counts.synced;
 
 export const countAll = counts => sum(Object.values(counts));
 
-/** The short form of `counts`: uploading is pending, and failed only shows above 0. */
+/** The short form of `counts`: uploading is pending, and failures replace "0 pending". */
 export function condenseCounts({
   draft,
   completed,
@@ -17,9 +17,10 @@ export function condenseCounts({
   synced,
   failed,
 }) {
+  const pendingCount = completed + uploading;
   return {
     draft,
-    completed: completed + uploading,
+    ...((pendingCount > 0 || failed === 0) && { completed: pendingCount }),
     synced,
     ...(failed > 0 && { failed }),
   };
