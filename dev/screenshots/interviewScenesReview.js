@@ -79,6 +79,7 @@ export const scenes = {
     await pressButton(page, 'Finish');
     await page.getByRole('button', { name: /^Finished interviews/ }).click();
     await page.getByRole('button', { name: /House 14/ }).click();
+    await page.getByText(/^-?\d.*within/).waitFor();
     await capture('pending');
     await app.setDevice({ isAirplaneMode: false });
     await page.getByText('The office has this interview.').waitFor();

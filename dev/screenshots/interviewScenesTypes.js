@@ -113,7 +113,7 @@ export const scenes = {
     const { app, page, capture } = scene;
     await openTypes(scene, 'photo', 'text');
     await captureEmptyAndError(scene, 'plain');
-    await app.setDevice({ cameraPermission: 'denied', freeMegabytes: 180 });
+    await app.setDevice({ cameraPermission: 'blocked', freeMegabytes: 180 });
     await pressButton(page, 'Take photo');
     await capture('camera-denied');
 
@@ -129,7 +129,7 @@ export const scenes = {
     await pressButton(page, 'Remove');
 
     await app.setDevice({ freeMegabytes: 30 });
-    await pressButton(page, 'From gallery');
+    await app.dispatch('attachPhoto', 'photo', 'camera');
     await capture('storage-full');
   },
 

@@ -12,7 +12,12 @@ import { useAnswerFormatter } from '../Interview/answers/useAnswerFormatter.js';
 import { ResponseFacts } from './ResponseFacts.js';
 
 /** `attachmentUris` is empty once the response is synced and its files deleted. */
-export function FinishedAnswerList({ response, survey, attachmentUris }) {
+export function FinishedAnswerList({
+  response,
+  survey,
+  attachmentUris,
+  isLocating,
+}) {
   const { t } = useTranslation();
   const formatAnswer = useAnswerFormatter(response.attachments);
   const items = useMemo(
@@ -41,7 +46,7 @@ export function FinishedAnswerList({ response, survey, attachmentUris }) {
       renderItem={renderItem}
       ListHeaderComponent={
         <>
-          <ResponseFacts response={response} />
+          <ResponseFacts response={response} isLocating={isLocating} />
           <SectionTitle>{t('interview.finished.answers')}</SectionTitle>
         </>
       }

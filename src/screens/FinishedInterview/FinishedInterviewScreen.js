@@ -8,31 +8,38 @@ import { Screen } from '../../components/Screen.js';
 import { ScrollContent } from '../../components/ScrollContent.js';
 import { loadFinishedResponse } from '../../controllers/finishedResponses.js';
 import { useThunkResult } from '../../hooks/useThunkResult.js';
-import { selectUnsyncedSummary } from '../../redux/responsesSlice.js';
+import {
+  selectHeldIds,
+  selectUnsyncedSummary,
+} from '../../redux/responsesSlice.js';
 import { FinishedAnswerList } from './FinishedAnswerList.js';
 
-/** Loads a finished response, and again whenever its upload state changes. */
+/** Loads a response, and again when its status or GPS reading changes. */
 function useFinishedResponse(responseId) {
   const result = useThunkResult(loadFinishedResponse, responseId);
-  const summary = useSelector(state =>
-    selectUnsyncedSummary(state, responseId),
+  const status = useSelector(
+    state => selectUnsyncedSummary(state, responseId)?.status,
   );
-  const loadedSummaryRef = useRef(summary);
+  const isLocating = useSelector(state =>
+    selectHeldIds(state).includes(responseId),
+  );
+  const revision = `${status} ${isLocating}`;
+  const loadedRevisionRef = useRef(revision);
   const { reload } = result;
 
   useEffect(() => {
-    if (summary !== loadedSummaryRef.current) {
-      loadedSummaryRef.current = summary;
+    if (revision !== loadedRevisionRef.current) {
+      loadedRevisionRef.current = revision;
       reload();
     }
-  }, [reload, summary]);
+  }, [reload, revision]);
 
-  return result;
+  return { ...result, isLocating };
 }
 
 export function FinishedInterviewScreen({ route }) {
   const { t } = useTranslation();
-  const { data, error, isLoading, reload } = useFinishedResponse(
+  const { data, error, isLoading, isLocating, reload } = useFinishedResponse(
     route.params.responseId,
   );
 
@@ -41,7 +48,7 @@ export function FinishedInterviewScreen({ route }) {
       return <LoadingState />;
     }
     if (data?.survey) {
-      return <FinishedAnswerList {...data} />;
+      return <FinishedAnswerList {...data} isLocating={isLocating} />;
     }
     return (
       <ScrollContent>

@@ -10,6 +10,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { commonStyles } from '../../theme/commonStyles.js';
 import { spacing } from '../../theme/tokens.js';
 import { SurveyText } from '../Interview/controls/SurveyText.js';
+import { getResponseTitle } from '../shared/getResponseTitle.js';
 
 /** About one metre. */
 const COORDINATE_DECIMAL_COUNT = 5;
@@ -24,19 +25,22 @@ function Fact({ icon, text }) {
 }
 
 /** The status, times and position of a finished response. */
-export function ResponseFacts({ response }) {
+export function ResponseFacts({ response, isLocating }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { status, surveyVersion, startedAt, completedAt, gps } = response;
-  const title = response.note || response.label;
+  const title = getResponseTitle(response, '');
 
+  const missingPosition = isLocating
+    ? t('interview.finished.findingPosition')
+    : t('interview.finished.noPosition');
   const position = gps
     ? t('interview.finished.position', {
         latitude: gps.lat.toFixed(COORDINATE_DECIMAL_COUNT),
         longitude: gps.lng.toFixed(COORDINATE_DECIMAL_COUNT),
         accuracy: Math.round(gps.accuracyM),
       })
-    : t('interview.finished.noPosition');
+    : missingPosition;
 
   return (
     <Card>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useDispatch, useSelector } from 'react-redux';
 import { Banner } from '../../components/Banner.js';
 import { saveInterview } from '../../controllers/interviewAutosave.js';
@@ -12,13 +13,15 @@ export function SaveFailureBanner() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const saveStatus = useSelector(selectSaveStatus);
+  // Scrolling to the banner would take the focused field out of view.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const save = useAsyncAction(() => dispatch(saveInterview()));
 
   if (saveStatus !== 'failed') {
     return null;
   }
   return (
-    <ScrollTarget style={styles.container}>
+    <ScrollTarget isActive={!isKeyboardVisible} style={styles.container}>
       <Banner
         tone="error"
         title={t('interview.saveFailure.title')}

@@ -45,5 +45,5 @@ export function ClearAnswerButton({ question, input }) {
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'center' },
+  button: { alignSelf: 'center', maxWidth: '100%' },
 });

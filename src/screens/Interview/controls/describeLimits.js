@@ -4,7 +4,7 @@
  */
 export function describeLimits(t, type, { min, max }, formatLimit) {
   if (min !== null && max !== null) {
-    return t('interview.limits.range', {
+    return t(`interview.limits.range.${type}`, {
       min: formatLimit(min),
       max: formatLimit(max),
     });

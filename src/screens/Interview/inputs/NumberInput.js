@@ -26,10 +26,9 @@ function useInstruction({ isInteger, numberMin: min, numberMax: max }) {
   const { t } = useTranslation();
   const formatNumber = useAnswerNumberFormatter();
   const limits = describeLimits(t, 'number', { min, max }, formatNumber);
-  if (isInteger) {
-    return `${t('interview.number.wholeNumber')} ${limits}`.trim();
-  }
-  return limits || t('interview.number.anyNumber');
+  return isInteger
+    ? `${t('interview.number.wholeNumber')} ${limits}`.trim()
+    : limits;
 }
 
 function SignButton({ onPress }) {
@@ -53,6 +52,7 @@ function SignButton({ onPress }) {
 }
 
 export function NumberInput({ question, input, error }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
   const styles = useStyles();
   const [isFocused, focusProps] = useFocusState();
@@ -70,6 +70,7 @@ export function NumberInput({ question, input, error }) {
       >
         <TextField
           aria-label={question.label}
+          placeholder={t('interview.number.placeholder')}
           value={text}
           keyboardType={keyboardType}
           isInvalid={error !== null}
@@ -77,7 +78,7 @@ export function NumberInput({ question, input, error }) {
           autoComplete="off"
           autoCorrect={false}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          inputStyle={styles.input}
+          inputStyle={[styles.input, text !== '' && styles.filledInput]}
           accessory={
             hasSignButton && (
               <SignButton onPress={() => change({ value: toggleSign(text) })} />
@@ -101,8 +102,8 @@ export function NumberInput({ question, input, error }) {
 }
 
 const useStyles = createStyleHook(colors => ({
-  input: {
-    minHeight: 70,
+  input: { minHeight: 70 },
+  filledInput: {
     fontSize: typography.title.fontSize,
     fontWeight: typography.title.fontWeight,
   },

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../../components/AppText.js';
 import { Icon } from '../../../../components/Icon.js';
 import { Touchable } from '../../../../components/Touchable.js';
@@ -8,16 +8,24 @@ import { useAnnouncement } from '../../../../hooks/useAnnouncement.js';
 import { createStyleHook } from '../../../../theme/createStyleHook.js';
 import { radius, size, spacing } from '../../../../theme/tokens.js';
 
+/** At normal text size. Choices that have less room are stacked. */
+const MIN_CHOICE_WIDTH = 110;
+
 function NumberChoice({ number, isSelected, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.choice, isSelected && styles.selectedChoice]}
+      style={[
+        styles.choice,
+        isSelected && styles.selectedChoice,
+        { flexBasis: MIN_CHOICE_WIDTH * fontScale },
+      ]}
     >
       <View style={styles.number}>
         {isSelected && <Icon name="checkmark" size={20} color={color} />}
@@ -70,7 +78,7 @@ const useStyles = createStyleHook(colors => ({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
   choice: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexShrink: 1,
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',

@@ -103,7 +103,7 @@ const useStyles = createStyleHook(colors => ({
   label: {
     flexGrow: 1,
     flexShrink: 1,
-    paddingLeft: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
   },
   arrows: { flexDirection: 'row' },
