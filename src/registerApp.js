@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { App, ConfigurationErrorApp } from './App.js';
 import { createRuntime } from './createRuntime.js';
-import { followLanguagePreference } from './followLanguagePreference.js';
+import { followLanguagePreference, observePreference } from './followPreferences.js';
 import { createI18n } from './locales/createI18n.js';
 
 /** The component name that the Android and iOS projects load. */
@@ -19,6 +19,7 @@ export function registerApp({ services, DatePicker }) {
   };
 
   followLanguagePreference({ i18n, store, services });
+  observePreference(store, 'appearance', services.colorScheme.setPreference);
   runtime.start();
   services.backgroundTasks.register(runtime.runBackgroundTask);
   AppRegistry.registerComponent(APP_NAME, () => () => (

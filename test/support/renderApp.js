@@ -2,7 +2,7 @@ import { render, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Button, TextInput, View } from 'react-native';
 import { App } from '../../src/App.js';
-import { followLanguagePreference } from '../../src/followLanguagePreference.js';
+import { followLanguagePreference } from '../../src/followPreferences.js';
 import { createI18n } from '../../src/locales/createI18n.js';
 import { runAndSettle } from './pages/actions.js';
 
