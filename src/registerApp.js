@@ -1,7 +1,10 @@
 import { AppRegistry } from 'react-native';
 import { App, ConfigurationErrorApp } from './App.js';
 import { createRuntime } from './createRuntime.js';
-import { followLanguagePreference, observePreference } from './followPreferences.js';
+import {
+  followLanguagePreference,
+  observePreference,
+} from './followPreferences.js';
 import { createI18n } from './locales/createI18n.js';
 
 /** The component name that the Android and iOS projects load. */

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { commonStyles } from '../theme/commonStyles.js';
 import { radius, size, spacing } from '../theme/tokens.js';
 import { useToneFill } from '../theme/useToneFill.js';
@@ -30,11 +31,12 @@ export function Banner({
   children,
 }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(isAnnounced && [title, message].filter(Boolean).join('. '));
   return (
     <View style={[styles.banner, useToneFill(tone)]}>
       <View style={commonStyles.row}>
-        <Icon name={icon} color={tone} />
+        {!hasLargeText && <Icon name={icon} color={tone} />}
         <View
           accessible
           role={isAnnounced ? 'alert' : undefined}

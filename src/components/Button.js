@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { commonStyles } from '../theme/commonStyles.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
 import { radius, size, spacing } from '../theme/tokens.js';
@@ -26,6 +27,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
@@ -43,7 +45,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && !hasLargeText && <Icon name={icon} size={20} color={color} />
       )}
       <AppText variant="button" color={color} style={styles.label}>
         {label}

@@ -7,14 +7,14 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
 /** Goes in a TileRow: three to a line, or fewer when the labels need it. */
-export function CountTile({ label, count, icon, tone = 'neutral' }) {
+export function CountTile({ label, count, icon, tone = 'neutral', style }) {
   const countText = useFormatters().formatNumber(count);
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${countText}`}
-      style={[styles.tile, useToneFill(tone)]}
+      style={[styles.tile, useToneFill(tone), style]}
     >
       <View style={styles.labelRow}>
         <Icon name={icon} size={15} color={tone} />

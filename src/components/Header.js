@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { useInsetPadding } from '../hooks/useInsetPadding.js';
 import { commonStyles } from '../theme/commonStyles.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
@@ -13,6 +14,7 @@ export function Header({ title, subtitle, left, right, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={[styles.header, useInsetPadding({ top: true })]}>
       <View style={[commonStyles.column, styles.bar]}>
@@ -31,7 +33,7 @@ export function Header({ title, subtitle, left, right, onBack }) {
             role="heading"
             variant="cardTitle"
             color="onHeader"
-            numberOfLines={1}
+            numberOfLines={subtitle ? 1 : 2}
             maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
             style={commonStyles.centeredText}
           >
@@ -49,7 +51,10 @@ export function Header({ title, subtitle, left, right, onBack }) {
             </AppText>
           ) : null}
         </View>
-        <View style={[styles.slot, styles.rightSlot]}>{right}</View>
+        {/* An empty slot centers the title, unless the title needs the width. */}
+        {(right || !hasLargeText) && (
+          <View style={[styles.slot, styles.rightSlot]}>{right}</View>
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
 import { radius, size, spacing, typography } from '../theme/tokens.js';
 import { useAppTheme } from '../theme/useAppTheme.js';
@@ -25,6 +26,7 @@ export function TextField({
 }) {
   const styles = useStyles();
   const { colors, isDark } = useAppTheme();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -42,7 +44,7 @@ export function TextField({
           props.readOnly && styles.readOnly,
         ]}
       >
-        {icon ? (
+        {icon && !hasLargeText ? (
           <Icon name={icon} size={20} color="accent" style={styles.icon} />
         ) : null}
         <TextInput

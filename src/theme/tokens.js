@@ -31,5 +31,8 @@ export const typography = {
   pill: { fontSize: 13, lineHeight: 18, fontWeight: MEDIUM },
 };
 
+/** The largest variants stop growing here, or long words would break in two. */
+export const MAX_FONT_SCALES = { display: 1.6, title: 1.6, heading: 1.6 };
+
 /** The font scale limit of headers, which do not scroll out of the way. */
 export const HEADER_MAX_FONT_SCALE = 1.3;

@@ -1,6 +1,6 @@
 import sumBy from 'lodash-es/sumBy.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { CountTile } from '../../components/CountTile.js';
@@ -17,9 +17,14 @@ import { selectSyncStatus } from '../../redux/syncSlice.js';
 import { spacing } from '../../theme/tokens.js';
 import { countFinished } from '../shared/responseCounts.js';
 
+/** Below this width, three tiles do not fit on a line inside the card. */
+const THREE_COLUMN_WIDTH = 380;
+
 export function TotalsCard() {
   const { t } = useTranslation();
   const counts = useFocusedSelector(selectTotalCounts);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < THREE_COLUMN_WIDTH;
   const finishedCount = countFinished(counts);
   const headline =
     finishedCount > 0
@@ -45,6 +50,7 @@ export function TotalsCard() {
             key={status}
             label={t(`progress.tile.${status}`)}
             count={counts[status]}
+            style={isNarrow && styles.halfTile}
             {...getStatusAppearance(status, counts[status])}
           />
         ))}
@@ -105,6 +111,7 @@ function FileTransfers() {
 }
 
 const styles = StyleSheet.create({
+  halfTile: { minWidth: '48%' },
   transfers: { gap: spacing.sm },
   transferText: {
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useNow } from '../../hooks/useNow.js';
 import {
   selectFinishedCount,
@@ -53,7 +54,7 @@ function Figure({ label, value }) {
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={styles.figure}
+      style={[styles.figure, useHasLargeText() && styles.figureRow]}
     >
       <AppText variant="heading" color="onHeader">
         {value}
@@ -78,4 +79,12 @@ const useStyles = createStyleHook(colors => ({
   },
   inList: { backgroundColor: colors.header },
   figure: { flexGrow: 1, maxWidth: '100%' },
+  figureRow: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 }));
