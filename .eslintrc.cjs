@@ -70,6 +70,38 @@ module.exports = {
   },
   overrides: [
     {
+      // These work in Node and in a browser, but not on Hermes in React Native 0.86.
+      files: ['index.js', 'src/**'],
+      excludedFiles: ['*.test.js'],
+      rules: {
+        'no-restricted-globals': [
+          'error',
+          'Buffer',
+          'TextDecoder',
+          'structuredClone',
+          'URL',
+          'process',
+        ],
+        'no-restricted-properties': [
+          'error',
+          ...[
+            'toSorted',
+            'groupBy',
+            'throwIfAborted',
+            'absoluteFillObject',
+          ].map(property => ({ property })),
+          { object: 'AbortSignal' },
+          ...[
+            'RelativeTimeFormat',
+            'ListFormat',
+            'Segmenter',
+            'DisplayNames',
+            'Locale',
+          ].map(property => ({ object: 'Intl', property })),
+        ],
+      },
+    },
+    {
       files: ['src/{core,storage,redux,sync,controllers}/**'],
       rules: {
         'no-restricted-imports': [

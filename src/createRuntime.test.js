@@ -83,6 +83,18 @@ test.each([
   ]);
 });
 
+test('a file that outlasted one background run is not resent by the next', async () => {
+  const phone = await queuePhotoAndTextInterviews();
+  phone.mediaStore.beforeUpload = waitForever;
+  runBackgroundTask(phone);
+  await phone.clock.advance(25_000);
+  await startInBackground(phone);
+
+  await runBackgroundTask(phone);
+
+  expect(phone.listRequests('uploadMedia')).toHaveLength(1);
+});
+
 test('an open app shows and downloads a new assignment within a minute', async () => {
   const { phone, publishSurvey } = await createPhoneWithPush();
   await publishSurvey({ id: 'clinic' });

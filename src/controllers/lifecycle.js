@@ -1,4 +1,8 @@
-import { connectionChanged, selectIsOnline } from '../redux/deviceSlice.js';
+import {
+  appBackgrounded,
+  connectionChanged,
+  selectIsOnline,
+} from '../redux/deviceSlice.js';
 import { selectSession, selectStartupStatus } from '../redux/sessionSlice.js';
 import { saveInterview } from './interviewAutosave.js';
 import { refreshPermissions } from './permissions.js';
@@ -46,7 +50,10 @@ export const handleForeground = () => async (dispatch, getState) => {
   await dispatch(runIfSignedIn(runSync()));
 };
 
-export const handleBackground = () => runIfSignedIn(saveInterview());
+export const handleBackground = () => dispatch => {
+  dispatch(appBackgrounded());
+  dispatch(runIfSignedIn(saveInterview()));
+};
 
 export const handleConnectionChange = isOnline => (dispatch, getState) => {
   const isReconnect = isOnline && !selectIsOnline(getState());

@@ -54,6 +54,9 @@ export const restoreSession = () => async (dispatch, getState, services) => {
   }
 };
 
+/** Opens Sign-in when the Session cannot be read. The account's data stays stored. */
+export const skipStoredSession = () => sessionClosed();
+
 /** A sign-in gives each permanently refused response another attempt. */
 const syncAfterSignIn = createAccountThunk(
   async ({ dispatch, getState, storage }) => {

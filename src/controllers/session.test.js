@@ -9,8 +9,11 @@ import {
   createSignedInPhone,
   createSignedOutPhone,
 } from '../../test/support/scenario.js';
+import { DeviceError } from '../core/errors.js';
+import { selectTotalCounts } from '../redux/responsesSlice.js';
 import { selectSession, selectStartupStatus } from '../redux/sessionSlice.js';
-import { signIn, signOut } from './session.js';
+import { selectSignInReason } from '../redux/syncSlice.js';
+import { signIn, signOut, skipStoredSession } from './session.js';
 
 const WITH_NOTIFICATIONS = { permissions: { notifications: 'allowed' } };
 
@@ -67,6 +70,39 @@ test('opens the session on foreground after the keychain was unreadable', async 
   await phone.setForeground(true);
 
   expect(phone.select(selectSession).email).toBe(EMAIL);
+});
+
+function makeUnreadable({ devices: { keychain } }, unreadableKey) {
+  const { getItem } = keychain;
+  keychain.getItem = key =>
+    key === unreadableKey
+      ? Promise.reject(
+          new DeviceError('keychain-unreadable', 'The key is lost'),
+        )
+      : getItem(key);
+}
+
+test('uploads the queue after a sign-in that replaces an unreadable Session', async () => {
+  const { phone } = await createSignedInPhone();
+  await queueInterviews(phone, 1);
+  makeUnreadable(phone, 'session');
+  await phone.restart();
+  await phone.setOnline(true);
+
+  phone.dispatch(skipStoredSession());
+  await phone.dispatch(signIn(EMAIL, PASSWORD));
+  await flushPromises();
+
+  expect(phone.select(selectTotalCounts).synced).toBe(1);
+});
+
+test('asks for the password when the refresh token is unreadable', async () => {
+  const { phone } = await createSignedInPhone();
+  makeUnreadable(phone, 'firebaseUser');
+
+  await phone.restart();
+
+  expect(phone.select(selectSignInReason)).toBe('expired');
 });
 
 test('refuses sign-out while a finished response is not synced', async () => {

@@ -13,6 +13,7 @@ export function summarizeResponse(response) {
     attempts: response.attempts,
     lastError: response.lastError,
     nextAttemptAt: response.nextAttemptAt,
+    backgroundMediaAt: response.backgroundMediaAt,
     hasPendingAttachments: response.attachments.some(
       attachment => attachment.status !== 'uploaded',
     ),

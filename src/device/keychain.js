@@ -5,6 +5,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import { DeviceError } from '../core/errors.js';
 
 /** Readable in a background run on a locked phone, with no biometric prompt. */
 const WRITE_OPTIONS = {
@@ -16,8 +17,13 @@ const WRITE_OPTIONS = {
 const USERNAME = 'doorstep';
 
 export const keychain = {
+  /** Rejects before the first unlock, and for good if Android has lost its key. */
   async getItem(key) {
-    const credentials = await getGenericPassword({ service: key });
+    const credentials = await getGenericPassword({ service: key }).catch(
+      cause => {
+        throw new DeviceError('keychain-unreadable', cause.message, { cause });
+      },
+    );
     return credentials ? credentials.password : null;
   },
 

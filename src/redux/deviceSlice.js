@@ -6,6 +6,8 @@ export const deviceSlice = createSlice({
   name: 'device',
   initialState: {
     isOnline: true,
+    /** How often the app has left the foreground. */
+    backgroundCount: 0,
     freeBytes: null,
     permissions: { location: 'notAsked', notifications: 'notAsked' },
     preferences: DEFAULT_PREFERENCES,
@@ -15,6 +17,9 @@ export const deviceSlice = createSlice({
   reducers: {
     connectionChanged(state, { payload: isOnline }) {
       state.isOnline = isOnline;
+    },
+    appBackgrounded(state) {
+      state.backgroundCount += 1;
     },
     freeBytesMeasured(state, { payload: freeBytes }) {
       state.freeBytes = freeBytes;
@@ -41,6 +46,7 @@ export const deviceSlice = createSlice({
 
 export const {
   connectionChanged,
+  appBackgrounded,
   freeBytesMeasured,
   permissionsChanged,
   preferencesChanged,
@@ -49,6 +55,7 @@ export const {
 } = deviceSlice.actions;
 
 export const selectIsOnline = state => state.device.isOnline;
+export const selectBackgroundCount = state => state.device.backgroundCount;
 export const selectFreeBytes = state => state.device.freeBytes;
 export const selectPermissions = state => state.device.permissions;
 export const selectPreferences = state => state.device.preferences;

@@ -1,6 +1,9 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { isConnectionError } from '../core/errors.js';
 import { selectFailedResponses } from './responsesSlice.js';
 import { sessionOpened } from './sessionSlice.js';
+import { selectAllSurveys } from './surveySelectors.js';
+import { selectSurveyListStatus } from './surveysSlice.js';
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -76,9 +79,22 @@ export const selectSyncStatus = createSelector(
   }),
 );
 
+/** Whether a connection fault left work undone, other than an upload. */
+export function selectHasInterruptedSync(state) {
+  return (
+    [state.sync.runError, selectSurveyListStatus(state).error].some(
+      error => error && isConnectionError(error),
+    ) || selectAllSurveys(state).some(survey => survey.state === 'paused')
+  );
+}
+
 /** Why uploads need the password again: 'expired', 'refused' or null. */
 export function selectSignInReason(state) {
-  if (selectIsSessionExpired(state)) {
+  // A sign-in rewrites credentials that the keychain can no longer decrypt.
+  if (
+    selectIsSessionExpired(state) ||
+    state.sync.runError?.code === 'keychain-unreadable'
+  ) {
     return 'expired';
   }
   const isRefused = selectFailedResponses(state).some(

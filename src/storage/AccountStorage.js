@@ -14,7 +14,7 @@ const FORMAT_VERSION_KEY = 'formatVersion';
 
 const ACCOUNT_DEFAULTS = {
   workspaceName: null,
-  /** `{ cursor }` after the last complete survey query. */
+  /** `{ workspaceId, cursor }` after the last complete survey query. */
   surveyQuery: null,
   lastSyncAt: null,
   /** The newest request seen: `{ id, requestedAt, isAcknowledged }`. */

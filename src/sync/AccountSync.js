@@ -1,6 +1,7 @@
 import { serializeError } from '../core/errors.js';
 import { selectIsOnline, selectPermissions } from '../redux/deviceSlice.js';
 import {
+  selectHasInterruptedSync,
   selectIsSessionExpired,
   syncEnded,
   syncStarted,
@@ -64,19 +65,22 @@ export class AccountSync {
     if (!signal.aborted) {
       await this.checkMessages();
       await this.sync({ signal });
+      await this.surveys.waitForDownloads();
     }
   }
 
   async refreshSurveys() {
     if (this.canSend()) {
       await this.surveys.update({ isFullQuery: true });
+      await this.surveys.waitForDownloads();
     }
   }
 
-  /** The periodic work while the app is open. */
+  /** While the app is open: reads messages, and repeats what a bad link cut short. */
   async poll() {
-    if (this.canSend()) {
-      await Promise.all([this.checkMessages(), this.surveys.resumeDownloads()]);
+    await this.checkMessages();
+    if (selectHasInterruptedSync(this.context.getState())) {
+      await this.sync();
     }
   }
 

@@ -4,6 +4,7 @@ import {
   StorageError,
   buildResponseDocument,
 } from '../core/index.js';
+import { selectBackgroundCount } from '../redux/deviceSlice.js';
 import { responseSaved, responseSynced } from '../redux/responsesSlice.js';
 import { transferEnded, transferProgressed } from '../redux/syncSlice.js';
 
@@ -18,7 +19,7 @@ export function isRefusal(error) {
   return REFUSAL_CODES.includes(error.code);
 }
 
-/** The steps of one attempt to upload one response. */
+/** The steps of one attempt to upload one response. Only a background run has a `signal`. */
 export class ResponseUpload {
   constructor(context, authorizer, responseId, signal) {
     this.context = context;
@@ -26,11 +27,23 @@ export class ResponseUpload {
     this.responseId = responseId;
     this.signal = signal;
     this.response = null;
+    this.initialBackgroundCount = null;
     /** The attachment that the attempt is working on, if any. */
     this.attachmentId = undefined;
   }
 
+  /** Whether the app has left the foreground since the attempt began. */
+  wasSuspended() {
+    const backgroundCount = selectBackgroundCount(this.context.getState());
+    return (
+      this.response !== null && backgroundCount > this.initialBackgroundCount
+    );
+  }
+
   async begin() {
+    this.initialBackgroundCount = selectBackgroundCount(
+      this.context.getState(),
+    );
     this.response = await this.context.storage.responses.readResponse(
       this.responseId,
     );
@@ -44,8 +57,8 @@ export class ResponseUpload {
   }
 
   /**
-   * A failed write does not end the attempt: a full disk must not block the
-   * uploads that would free it, and a step that was not recorded is repeated.
+   * A failed write does not end the attempt: a full disk must not keep an
+   * interview from the office, and a step that was not recorded is repeated.
    */
   async update(changes) {
     const { dispatch, storage } = this.context;
@@ -63,6 +76,11 @@ export class ResponseUpload {
     for (const attachment of pendingAttachments) {
       this.attachmentId = attachment.id;
       await this.assertFileExists(attachment);
+    }
+    if (this.signal && pendingAttachments.length > 0) {
+      // Stored first, since the system may suspend the app at the deadline.
+      const nowMs = this.context.services.clock.now();
+      await this.update({ backgroundMediaAt: new Date(nowMs).toISOString() });
     }
     for (const attachment of pendingAttachments) {
       this.attachmentId = attachment.id;

@@ -20,18 +20,27 @@ export class SurveyDownloader {
     this.context = context;
     this.authorizer = authorizer;
     this.needsFullQuery = false;
+    this.downloads = Promise.resolve();
     this.querySurveys = coalesceCalls(() => this.runQuery());
     this.downloadLists = coalesceCalls(signal => this.runDownloads(signal));
   }
 
-  /** Never rejects: failures are shown on the list or on their survey. */
+  /**
+   * Resolves after the query; the list downloads that it starts can take hours.
+   * Never rejects: failures are shown on the list or on their survey.
+   */
   async update({ isFullQuery, signal }) {
     if (isFullQuery) {
       this.needsFullQuery = true;
       this.context.dispatch(surveyListStatusChanged({ isRefreshing: true }));
     }
     await this.querySurveys();
-    await this.resumeDownloads(signal);
+    this.downloads = this.resumeDownloads(signal);
+  }
+
+  /** Waits for the list downloads that the last update started. */
+  waitForDownloads() {
+    return this.downloads;
   }
 
   async resumeDownloads(signal) {

@@ -167,6 +167,66 @@ test('becomes ready once the office publishes a missing list', async () => {
   await publishList(LIST);
 
   await phone.dispatch(syncNow());
+  await flushPromises();
 
   expect(getSurvey(phone).state).toBe('ready');
+});
+
+test('ends Sync now without waiting for a list', async () => {
+  const { phone } = await publishVersionWithList();
+  phone.interceptRequest = ({ name }, execute) =>
+    name === 'fetchCascadeList' ? waitForever() : execute();
+
+  await phone.dispatch(syncNow());
+
+  expect(getSurvey(phone).state).toBe('updating');
+});
+
+test('does not download a list that cannot be stored every minute', async () => {
+  const { phone, publishList } = await publishVersionWithList();
+  await publishList({ ...LIST, chunks: [[{ id: 7 }]] });
+  await phone.dispatch(refreshSurveys());
+
+  await phone.clock.advance(600_000);
+
+  expect(phone.listRequests('fetchCascadeChunk')).toHaveLength(1);
+});
+
+test('repeats a query that the connection cut within a minute', async () => {
+  const { phone, publishSurvey } = await createSignedInPhone();
+  await publishSurvey({ id: 'clinic' });
+  phone.failRequests('fetchSurveyPage');
+  await phone.dispatch(syncNow());
+
+  phone.clearFaults();
+  await phone.clock.advance(60_000);
+
+  expect(listSurveyIds(phone)).toContain('clinic');
+});
+
+test("replaces the surveys with a new workspace's older ones", async () => {
+  const { phone, backend, office, userId, publishSurvey } =
+    await createSignedInPhone();
+  await publishSurvey({ id: 'clinic', workspaceId: 'hillside' });
+  await publishSurvey();
+  await phone.dispatch(syncNow());
+  await office.setWorkspaceClaim(userId, 'hillside');
+  backend.expireTokens();
+
+  await phone.dispatch(syncNow());
+  await phone.dispatch(syncNow());
+
+  expect(listSurveyIds(phone)).toEqual(['clinic']);
+});
+
+test('shows a survey that waits for the rest of the query as downloading', async () => {
+  const { phone, publishSurvey } = await createSignedInPhone({ lists: [LIST] });
+  await publishSurvey({ id: 'clinic', questions: CASCADE_QUESTIONS });
+  phone.interceptRequest = ({ name }, execute) =>
+    name === 'countSurveys' ? waitForever() : execute();
+
+  phone.dispatch(syncNow());
+  await flushPromises();
+
+  expect(phone.select(selectSurvey, 'clinic').state).toBe('downloading');
 });

@@ -6,6 +6,9 @@ import {
 } from '../redux/responsesSlice.js';
 import { UploadRun } from './UploadRun.js';
 
+/** A file that outlasts one background run would waste data in each of them. */
+const BACKGROUND_MEDIA_INTERVAL_MS = 6 * 60 * 60 * 1000;
+
 const isRefused = summary =>
   summary.status === 'failed' && summary.lastError.isPermanent;
 
@@ -34,7 +37,10 @@ export class UploadQueue {
     }
     const attempts = [];
     for (const summary of selectQueuedResponses(this.context.getState())) {
-      if (isDocumentsOnly && summary.hasPendingAttachments) {
+      if (
+        summary.hasPendingAttachments &&
+        (isDocumentsOnly || (signal && this.hasRecentBackgroundMedia(summary)))
+      ) {
         continue;
       }
       if (ignoreBackoff || this.getBackoffMs(summary) === 0) {
@@ -83,6 +89,12 @@ export class UploadQueue {
       !isRefused(summary) &&
       !selectHeldIds(state).includes(responseId);
     return isWaiting ? summary : null;
+  }
+
+  hasRecentBackgroundMedia({ backgroundMediaAt }) {
+    const ageMs =
+      this.context.services.clock.now() - Date.parse(backgroundMediaAt);
+    return Math.abs(ageMs) < BACKGROUND_MEDIA_INTERVAL_MS;
   }
 
   getBackoffMs(summary) {

@@ -9,6 +9,7 @@ import {
 } from '../../test/support/interviews.js';
 import { createSignedInPhone } from '../../test/support/scenario.js';
 import { syncNow } from '../controllers/sync.js';
+import { ApiError } from '../core/errors.js';
 import {
   selectFailedResponses,
   selectTotalCounts,
@@ -116,4 +117,20 @@ test('leaves most of the queue untried when the whole network fails', async () =
   await flushPromises();
 
   expect(phone.select(selectTotalCounts).completed).toBeGreaterThanOrEqual(30);
+});
+
+test('counts no attempt for a request that a locked screen cut', async () => {
+  const { phone } = await createSignedInPhone();
+  phone.interceptRequest = async () => {
+    await phone.setForeground(false);
+    throw new ApiError('network', 'The connection was lost');
+  };
+
+  await conductInterview(phone);
+  await flushPromises();
+
+  expect(phone.select(selectTotalCounts)).toMatchObject({
+    completed: 1,
+    failed: 0,
+  });
 });

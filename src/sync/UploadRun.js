@@ -1,5 +1,5 @@
 import { getRetryDelayMs } from '../core/backoff.js';
-import { ApiError, serializeError } from '../core/errors.js';
+import { ApiError, isConnectionError, serializeError } from '../core/errors.js';
 import { selectIsOnline } from '../redux/deviceSlice.js';
 import { responseFailed } from '../redux/responsesSlice.js';
 import { isInterruption } from './Authorizer.js';
@@ -73,7 +73,13 @@ export class UploadRun {
 
   async recordFailure(upload, summary, error) {
     const { dispatch, services } = this.context;
-    if (isInterruption(error) || this.isInterrupted(upload)) {
+    // iOS cuts the connections of a suspended app.
+    const isCutBySuspension = isConnectionError(error) && upload.wasSuspended();
+    if (
+      isInterruption(error) ||
+      isCutBySuspension ||
+      this.isInterrupted(upload)
+    ) {
       if (upload.response !== null) {
         await upload.update({ status: 'completed', nextAttemptAt: undefined });
       }

@@ -20,7 +20,11 @@ export async function checkSyncRequest(context, authorizer) {
     services.syncRequestApi.fetchNewestSyncRequest(session),
   );
   authorizer.assertActive();
-  if (!newest || newest.id === selectNewestSyncRequest(getState())?.id) {
+  if (newest?.id === selectNewestSyncRequest(getState())?.id) {
+    return false;
+  }
+  if (newest === null) {
+    await storeSyncRequest(context, null);
     return false;
   }
   const { id, requestedAt, isHandled } = newest;

@@ -71,3 +71,25 @@ test('does not acknowledge while a response waits for its GPS reading', async ()
 
   expect(await office.getAcknowledgement(requestId, userId)).toBeNull();
 });
+
+test('repeats an acknowledgement that the connection cut within a minute', async () => {
+  const { phone, office } = await createSignedInPhone(DENIED);
+  const requestId = await office.requestSync(WORKSPACE_ID);
+  phone.failRequests('acknowledgeSyncRequest');
+  await phone.setForeground(true);
+
+  phone.clearFaults();
+  await phone.clock.advance(60_000);
+
+  expect(await office.getSyncRequest(requestId)).toHaveProperty('handledAt');
+});
+
+test('drops a pending request that the office has deleted', async () => {
+  const { phone, backend } = await requestSyncOfFailingPhone();
+  await phone.setForeground(true);
+  backend.server.syncRequests.clear();
+
+  await phone.setForeground(true);
+
+  expect(phone.select(selectPendingSyncRequest)).toBeNull();
+});

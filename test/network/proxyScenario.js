@@ -13,10 +13,13 @@ import {
 } from '../support/emulatorApi.js';
 import { setUpEmulatorBackend } from '../support/emulatorBackend.js';
 import { FaultProxy } from '../support/FaultProxy.js';
+import { flushPromises } from '../support/flushPromises.js';
 import { queueInterviews } from '../support/interviews.js';
 import { TestPhone } from '../support/TestPhone.js';
 
 export const HOUR_MS = 60 * 60 * 1000;
+
+const isDownloadIdle = state => state.surveys.downloadingIds.length === 0;
 
 /** A phone that runs the real Firebase client through a FaultProxy. */
 class ProxyScenario {
@@ -44,10 +47,16 @@ class ProxyScenario {
     await this.sync();
   }
 
-  /** Goes online, and resolves when Sync now has ended. */
+  /** Goes online, and resolves when Sync now and its downloads have ended. */
   async sync() {
     await this.phone.setOnline(true);
     await this.phone.dispatch(syncNow());
+    await flushPromises();
+    // A download that ends can be followed at once by one that was queued.
+    while (!isDownloadIdle(this.phone.store.getState())) {
+      await this.phone.waitForState(isDownloadIdle);
+      await flushPromises();
+    }
   }
 
   /** Leaves the phone offline. */
