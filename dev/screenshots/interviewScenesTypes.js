@@ -113,11 +113,10 @@ export const scenes = {
     const { app, page, capture } = scene;
     await openTypes(scene, 'photo', 'text');
     await captureEmptyAndError(scene, 'plain');
-    await app.setDevice({ cameraPermission: 'blocked', freeMegabytes: 180 });
+    await app.setDevice({ cameraPermission: 'blocked' });
     await pressButton(page, 'Take photo');
     await capture('camera-denied');
 
-    await app.setDevice({ freeMegabytes: 4000 });
     await chooseFile(
       page.getByRole('button', { name: 'From gallery' }),
       await createSamplePhoto(page, { width: 1600, height: 1200 }),
@@ -126,11 +125,21 @@ export const scenes = {
     await capture('answered');
     await pressButton(page, 'Remove photo');
     await capture('remove');
-    await pressButton(page, 'Remove');
+  },
 
+  async 'question-storage'(scene) {
+    const { app, page, capture } = scene;
+    await app.setDevice({ freeMegabytes: 180 });
+    await openInterview(scene, [
+      buildQuestion('photo', { required: false }),
+      buildQuestion('photo', { id: 'tap', label: 'Take a photo of the tap.' }),
+    ]);
+    await capture('low');
     await app.setDevice({ freeMegabytes: 30 });
-    await app.dispatch('attachPhoto', 'photo', 'camera');
-    await capture('storage-full');
+    await pressButton(page, 'Take photo');
+    await capture('refused');
+    await pressContinue(scene);
+    await capture('full');
   },
 
   async 'question-file'(scene) {

@@ -75,6 +75,13 @@ describe('drafts', () => {
     expect(screen.queryByText('Resume draft')).toBeNull();
   });
 
+  test('resumes at Review a draft that was left there', async () => {
+    await openReview();
+    await InterviewPage.saveAndExit();
+    await SurveyDetailPage.resumeDraft('Ana');
+    expect(await ReviewPage.findTitle()).toBeOnTheScreen();
+  });
+
   test('shows a failed save, keeps the answer, and saves on retry', async () => {
     const { phone } = await openInterview(QUESTIONS);
     phone.failDatabaseWrites();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import {
@@ -12,7 +13,7 @@ import { useRetainedSelector } from './useRetainedSelector.js';
 const selectShownQuestionNumber = state =>
   selectCurrentQuestion(state) && selectQuestionNumber(state);
 
-export function CurrentQuestion() {
+export const CurrentQuestion = memo(function CurrentQuestion() {
   const { t } = useTranslation();
   const question = useRetainedSelector(selectCurrentQuestion);
   const questionNumber = useRetainedSelector(selectShownQuestionNumber);
@@ -39,4 +40,4 @@ export function CurrentQuestion() {
       </QuestionTransition>
     </>
   );
-}
+});

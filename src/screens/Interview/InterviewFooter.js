@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -18,7 +19,7 @@ import { useContentWidth } from './useContentWidth.js';
 /** The width that both labels need at normal text size. */
 const MIN_LABELLED_WIDTH = 240;
 
-export function InterviewFooter() {
+export const InterviewFooter = memo(function InterviewFooter() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const question = useSelector(selectCurrentQuestion);
@@ -46,7 +47,7 @@ export function InterviewFooter() {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },

@@ -130,7 +130,9 @@ export function AttachmentLayout({ question, input, error, sources, Preview }) {
           {attachment && <RemoveButton question={question} />}
         </>
       )}
-      <LowStorageBanner freeBytes={freeBytes} />
+      {error?.code !== 'storage-full' && (
+        <LowStorageBanner freeBytes={freeBytes} />
+      )}
     </QuestionLayout>
   );
 }

@@ -137,5 +137,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  summaryText: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
+  summaryText: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '35%',
+    paddingVertical: spacing.sm,
+  },
 });

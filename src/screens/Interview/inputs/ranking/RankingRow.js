@@ -87,7 +87,6 @@ const useStyles = createStyleHook(colors => ({
   draggedCard: {
     borderColor: colors.accent,
     backgroundColor: colors.accentTint,
-    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.18)',
   },
   handle: {
     position: 'absolute',
