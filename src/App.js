@@ -6,7 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import { Provider, useDispatch, useSelector } from 'react-redux';
+import { Provider, useSelector, useStore } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary.js';
 import { ToastHost } from './components/toast.js';
 import { exitInterview } from './controllers/interview.js';
@@ -14,6 +14,7 @@ import { PlatformContext } from './hooks/PlatformContext.js';
 import { ReducedMotionProvider } from './hooks/useReducedMotion.js';
 import { AppNavigator } from './navigation/AppNavigator.js';
 import { selectPreferences } from './redux/deviceSlice.js';
+import { selectInterviewStatus } from './redux/interviewSelectors.js';
 import { selectStartupStatus } from './redux/sessionSlice.js';
 import { ConfigurationErrorScreen } from './screens/Startup/ConfigurationErrorScreen.js';
 import { CrashScreen } from './screens/Startup/CrashScreen.js';
@@ -42,16 +43,20 @@ export function ConfigurationErrorApp({ i18n, missingKeys }) {
 }
 
 function AppContent({ i18n }) {
-  const dispatch = useDispatch();
+  const store = useStore();
   const appearance = useSelector(state => selectPreferences(state).appearance);
   const startupStatus = useSelector(selectStartupStatus);
+
+  /** An open interview would be shown again, and could be what crashed. */
+  async function closeInterview() {
+    if (selectInterviewStatus(store.getState()) !== 'closed') {
+      await store.dispatch(exitInterview());
+    }
+  }
+
   return (
     <UiProviders i18n={i18n} appearance={appearance}>
-      <ErrorBoundary
-        Fallback={CrashScreen}
-        // An open interview would be shown again, and could be the cause.
-        onBeforeRestart={() => dispatch(exitInterview())}
-      >
+      <ErrorBoundary Fallback={CrashScreen} onBeforeRestart={closeInterview}>
         {startupStatus === 'ready' ? (
           <AppNavigator />
         ) : (

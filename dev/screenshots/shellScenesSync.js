@@ -52,6 +52,10 @@ export const scenes = {
       .getByRole('button', { name: /^Export/ })
       .scrollIntoViewIfNeeded();
     await capture('refused');
+
+    await app.finishInterviews('water', buildHouseholdInputs('House 8'), 11);
+    await page.getByText('Show all 12').scrollIntoViewIfNeeded();
+    await capture('many-failures');
   },
 
   async 'progress-uploading'({ app, page }) {
@@ -129,5 +133,14 @@ export const scenes = {
     await capture('storage');
     await clickButton(page, 'Clear synced interviews');
     await capture('clear-synced');
+
+    await clickButton(page, 'Clear');
+    await waitForText(page, '0 on this phone');
+    await clickButton(page, 'Go back');
+    await clickButton(page, 'Go back');
+    await clickButton(page, /^Household/);
+    await clickButton(page, /^Finished interviews/);
+    await waitForText(page, 'were cleared');
+    await capture('cleared-list');
   },
 };

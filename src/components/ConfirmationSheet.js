@@ -7,28 +7,20 @@ import { SheetButton } from './SheetButton.js';
 export function ConfirmationSheet({
   message,
   confirmLabel,
-  confirmIcon,
-  cancelLabel,
   isDestructive = false,
   onConfirm,
-  children,
   ...sheetProps
 }) {
   const { t } = useTranslation();
   return (
     <Sheet tone={isDestructive ? 'error' : 'accent'} {...sheetProps}>
       <AppText color="textSecondary">{message}</AppText>
-      {children}
       <SheetButton
         variant={isDestructive ? 'danger' : 'filled'}
-        icon={confirmIcon}
         label={confirmLabel}
         onPress={onConfirm}
       />
-      <SheetButton
-        variant="outlined"
-        label={cancelLabel ?? t('common.cancel')}
-      />
+      <SheetButton variant="outlined" label={t('common.cancel')} />
     </Sheet>
   );
 }

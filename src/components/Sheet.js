@@ -7,9 +7,9 @@ import { commonStyles } from '../theme/commonStyles.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
 import { radius, size, spacing } from '../theme/tokens.js';
 import { useAppTheme } from '../theme/useAppTheme.js';
-import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { IconTile } from './IconTile.js';
+import { TitleBlock } from './TitleBlock.js';
 
 const TALL_HEIGHT_RATIO = 0.8;
 const BACKDROP_OPACITY = 0.6;
@@ -108,16 +108,13 @@ function SheetHeading({ title, subtitle, icon, tone }) {
   return (
     <View style={styles.heading} onAccessibilityEscape={() => close()}>
       {icon ? <IconTile icon={icon} tone={tone} size="large" /> : null}
-      <View style={!icon && styles.titleBesideClose}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="caption" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <TitleBlock
+        role="heading"
+        variant="heading"
+        title={title}
+        subtitle={subtitle}
+        style={!icon && styles.titleBesideClose}
+      />
       <IconButton
         icon="close"
         color="textSecondary"

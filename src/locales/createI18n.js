@@ -11,6 +11,8 @@ export function createI18n(locale = DEFAULT_LANGUAGE) {
   i18n.init({
     lng: locale,
     fallbackLng: DEFAULT_LANGUAGE,
+    // With a region, every lookup would call Intl, which is native code on Hermes.
+    load: 'languageOnly',
     resources: {
       en: { translation: en },
       es: { translation: es },

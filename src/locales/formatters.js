@@ -85,7 +85,6 @@ export function createFormatters({ locale, t, clock }) {
     formatNumber,
     formatBytes,
     formatCalendarDate,
-    formatTime,
     formatDateTime,
     formatShortDateTime,
   };

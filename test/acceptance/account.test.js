@@ -137,6 +137,24 @@ describe('sign-in', () => {
   });
 });
 
+test.each([
+  ['Try again', SurveyListPage],
+  ['Sign in', SignInPage],
+])('"%s" leads out of a failed startup', async (buttonName, expectedPage) => {
+  const { phone } = await createSignedInPhone();
+  jest
+    .spyOn(phone.devices.keychain, 'getItem')
+    .mockRejectedValue(new Error('The keystore is unavailable'));
+  await phone.restart();
+  await renderApp(phone);
+  expect(hasHeading('Doorstep could not open')).toBe(true);
+  phone.devices.keychain.getItem.mockRestore();
+
+  await pressButton(buttonName);
+
+  expect(expectedPage.isShown()).toBe(true);
+});
+
 describe('Settings', () => {
   async function openSettings(phone) {
     await renderApp(phone);

@@ -126,6 +126,21 @@ describe('Progress', () => {
     ).toBeOnTheScreen();
   });
 
+  test('lists three of many failures, and renders only a window of them all', async () => {
+    const { phone } = await createSignedInPhone();
+    await queueInterviews(phone, 100);
+    phone.failRequests('writeResponse', 'invalid-argument');
+    await phone.setOnline(true);
+    await openProgress(phone);
+    const countCards = () => screen.getAllByText('House 14').length;
+    expect(countCards()).toBe(3);
+
+    await pressButton('Show all 100');
+
+    expect(countCards()).toBeGreaterThan(3);
+    expect(countCards()).toBeLessThan(30);
+  });
+
   test('"Sync now" says so when the phone is offline', async () => {
     const { phone } = await createSignedInPhone();
     await phone.setOnline(false);

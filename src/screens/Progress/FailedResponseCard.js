@@ -64,7 +64,7 @@ export function FailedResponseCard({ summary }) {
       }
     >
       <CardHeading
-        hasChevron
+        trailingIcon="chevron-forward"
         icon={lastError.attachmentId ? 'attach' : 'alert-circle-outline'}
         tone="error"
         title={title}

@@ -25,7 +25,7 @@ export function SurveyProgressCard({ survey }) {
       }
     >
       <CardHeading
-        hasChevron
+        trailingIcon="chevron-forward"
         title={survey.title}
         subtitle={!hasInterviews && summary}
       />

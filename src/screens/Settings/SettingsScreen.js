@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Header } from '../../components/Header.js';
 import { ListRow } from '../../components/ListRow.js';
@@ -9,11 +8,10 @@ import { RowGroup } from '../../components/RowGroup.js';
 import { Screen } from '../../components/Screen.js';
 import { ScrollContent } from '../../components/ScrollContent.js';
 import { SectionTitle } from '../../components/SectionTitle.js';
-import { useAppVersion } from '../../hooks/useAppVersion.js';
 import { LANGUAGE_NAMES } from '../../locales/languages.js';
 import { selectSession } from '../../redux/sessionSlice.js';
 import { selectWorkspaceName } from '../../redux/surveysSlice.js';
-import { commonStyles } from '../../theme/commonStyles.js';
+import { AppVersion } from '../shared/AppVersion.js';
 import { SignInBanner } from '../shared/StatusBanners.js';
 import { PermissionRow } from './PermissionRow.js';
 import { PreferenceRow } from './PreferenceRow.js';
@@ -22,7 +20,6 @@ import { StorageRow } from './StorageRow.js';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
-  const version = useAppVersion();
   const email = useSelector(state => selectSession(state)?.email);
   const workspaceName = useSelector(selectWorkspaceName);
   const [isSigningOut, setIsSigningOut] = useState(false);
@@ -74,13 +71,7 @@ export function SettingsScreen() {
           label={t('settings.signOut.start')}
           onPress={() => setIsSigningOut(true)}
         />
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          style={commonStyles.centeredText}
-        >
-          {t('common.appVersion', { version })}
-        </AppText>
+        <AppVersion color="textSecondary" />
       </ScrollContent>
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </Screen>

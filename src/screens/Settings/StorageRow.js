@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow.js';
 import { loadStorageUsage } from '../../controllers/storageUsage.js';
@@ -12,11 +11,14 @@ export function StorageRow() {
   const { formatBytes } = useFormatters();
   const { data: usage, error, reload } = useThunkResult(loadStorageUsage);
 
-  // The Storage screen can free space.
-  useEffect(
-    () => navigation.addListener('focus', reload),
-    [navigation, reload],
-  );
+  /** Measures again on the way back, since that screen can free space. */
+  function openStorage() {
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      reload();
+    });
+    navigation.navigate('Storage');
+  }
 
   const placeholder = error ? t('storage.loadFailed') : t('storage.measuring');
   return (
@@ -34,7 +36,7 @@ export function StorageRow() {
               .join(' · ')
           : placeholder
       }
-      onPress={() => navigation.navigate('Storage')}
+      onPress={openStorage}
     />
   );
 }

@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText.js';
 import { FormScrollView } from '../../components/FormScrollView.js';
 import { Logo } from '../../components/Logo.js';
 import { signIn } from '../../controllers/session.js';
-import { useAppVersion } from '../../hooks/useAppVersion.js';
 import { useInsetPadding } from '../../hooks/useInsetPadding.js';
 import { useIsCompact } from '../../hooks/useIsCompact.js';
 import { commonStyles } from '../../theme/commonStyles.js';
@@ -16,6 +15,7 @@ import {
   size,
   spacing,
 } from '../../theme/tokens.js';
+import { AppVersion } from '../shared/AppVersion.js';
 import { CredentialsForm } from '../shared/CredentialsForm.js';
 
 /** Keeps the Sign in button above the keyboard while the password is typed. */
@@ -25,7 +25,6 @@ export function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const styles = useStyles();
-  const version = useAppVersion();
   const insetPadding = useInsetPadding({ top: true, bottom: true });
   return (
     <View style={[styles.screen, insetPadding]}>
@@ -52,13 +51,7 @@ export function SignInScreen() {
             </AppText>
           </View>
         </View>
-        <AppText
-          variant="caption"
-          color="onHeaderSecondary"
-          style={commonStyles.centeredText}
-        >
-          {t('common.appVersion', { version })}
-        </AppText>
+        <AppVersion color="onHeaderSecondary" />
       </FormScrollView>
     </View>
   );

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { ProblemScreen } from './ProblemScreen.js';
 
@@ -12,11 +13,13 @@ export function CrashScreen({ error, onRestart }) {
       title={t('startup.crash.title')}
       message={t('startup.crash.message')}
       detail={error.message}
-      action={{
-        icon: 'refresh',
-        label: t('startup.crash.restart'),
-        onPress: onRestart,
-      }}
+      footer={
+        <Button
+          icon="refresh"
+          label={t('startup.crash.restart')}
+          onPress={onRestart}
+        />
+      }
     />
   );
 }

@@ -1,8 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { Button } from '../../components/Button.js';
 import { Logo } from '../../components/Logo.js';
-import { restoreSession } from '../../controllers/session.js';
+import {
+  restoreSession,
+  skipStoredSession,
+} from '../../controllers/session.js';
 import { createStyleHook } from '../../theme/createStyleHook.js';
 import { ProblemScreen } from './ProblemScreen.js';
 
@@ -31,11 +35,20 @@ export function StartupScreen({ status }) {
         tone="error"
         title={t('startup.failed.title')}
         message={t('startup.failed.message')}
-        action={{
-          icon: 'refresh',
-          label: t('common.retry'),
-          onPress: () => dispatch(restoreSession()),
-        }}
+        footer={
+          <>
+            <Button
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => dispatch(restoreSession())}
+            />
+            <Button
+              variant="outlined"
+              label={t('signIn.submit')}
+              onPress={() => dispatch(skipStoredSession())}
+            />
+          </>
+        }
       />
     );
   }

@@ -61,7 +61,7 @@ export function SurveyCard({ survey }) {
       }
     >
       <CardHeading
-        hasChevron
+        trailingIcon="chevron-forward"
         icon={icon}
         tone={tone}
         title={survey.title}
