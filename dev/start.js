@@ -43,6 +43,8 @@ function startEmulators() {
       '--export-on-exit',
     ],
     env: {
+      // Otherwise function discovery listens on a random port of every interface.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       NO_UPDATE_NOTIFIER: '1',
       TMPDIR: temporaryDirectory,

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
@@ -56,6 +56,8 @@ export async function buildBundle(entryFile) {
         '--platform=web',
         '--dev=false',
         '--minify=false',
+        // Metro's default leaves one of two cores idle.
+        `--max-workers=${availableParallelism()}`,
         `--unstable-transform-profile=${TRANSFORM_PROFILE}`,
         `--entry-file=${entryFile}`,
         `--bundle-output=${outputFile}`,
