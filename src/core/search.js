@@ -22,13 +22,21 @@ const VARIANT_LETTERS = new RegExp(
   'g',
 );
 
-export function normalizeSearchText(text) {
+const NON_ASCII = /[\u0080-\uffff]/;
+
+function reduceToBaseLetters(text) {
   return text
-    .toLowerCase()
     .normalize('NFD')
     .replace(DIACRITICS, '')
-    .replace(VARIANT_LETTERS, letter => BASE_LETTERS[letter])
-    .trim();
+    .replace(VARIANT_LETTERS, letter => BASE_LETTERS[letter]);
+}
+
+export function normalizeSearchText(text) {
+  const lowerCaseText = text.toLowerCase();
+  // Most labels of a large list are ASCII, and need none of the three passes.
+  return (
+    NON_ASCII.test(text) ? reduceToBaseLetters(lowerCaseText) : lowerCaseText
+  ).trim();
 }
 
 /**
