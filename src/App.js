@@ -1,5 +1,5 @@
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
+import { StatusBar, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -21,6 +21,7 @@ import { CrashScreen } from './screens/Startup/CrashScreen.js';
 import { StartupScreen } from './screens/Startup/StartupScreen.js';
 import { AppThemeProvider } from './theme/AppThemeProvider.js';
 import { commonStyles } from './theme/commonStyles.js';
+import { createStyleHook } from './theme/createStyleHook.js';
 
 /** `platform` is the value of PlatformContext. */
 export function App({ store, i18n, platform }) {
@@ -78,7 +79,7 @@ function UiProviders({ i18n, appearance, children }) {
               <ReducedMotionProvider>
                 {/* Every screen has a dark blue top edge in both themes. */}
                 <StatusBar barStyle="light-content" />
-                {children}
+                <Background>{children}</Background>
               </ReducedMotionProvider>
             </AppThemeProvider>
           </I18nextProvider>
@@ -87,3 +88,12 @@ function UiProviders({ i18n, appearance, children }) {
     </GestureHandlerRootView>
   );
 }
+
+/** Hides Android's launch screen, which stays behind the app as its window. */
+function Background({ children }) {
+  return <View style={useStyles().background}>{children}</View>;
+}
+
+const useStyles = createStyleHook(colors => ({
+  background: { flex: 1, backgroundColor: colors.background },
+}));

@@ -37,6 +37,7 @@ export function Sheet({ onClose, isTall = false, children, ...headingProps }) {
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef(null);
   const afterCloseRef = useRef(null);
+  const isClosingRef = useRef(false);
   // The sheet's drag gesture keeps the callbacks of the first render.
   const onCloseRef = useRef(onClose);
   useEffect(() => {
@@ -46,8 +47,11 @@ export function Sheet({ onClose, isTall = false, children, ...headingProps }) {
   const controls = useMemo(
     () => ({
       close(afterClose) {
-        afterCloseRef.current = afterClose;
-        sheetRef.current.hide();
+        // A second tap while the sheet slides out does not change the choice.
+        if (!isClosingRef.current) {
+          afterCloseRef.current = afterClose;
+          sheetRef.current.hide();
+        }
       },
     }),
     [],
@@ -82,6 +86,9 @@ export function Sheet({ onClose, isTall = false, children, ...headingProps }) {
       backdropProps={BACKDROP_PROPS}
       containerStyle={styles.sheet}
       indicatorStyle={styles.indicator}
+      onBeforeClose={() => {
+        isClosingRef.current = true;
+      }}
       onClose={handleClose}
     >
       {isTall ? (

@@ -1,4 +1,4 @@
-import { render, userEvent } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Button, TextInput, View } from 'react-native';
 import { App } from '../../src/App.js';
@@ -34,5 +34,4 @@ export async function renderApp(phone) {
   followLanguagePreference({ i18n, store, services });
   render(<App store={store} i18n={i18n} platform={platform} />);
   await runAndSettle(() => {});
-  return { user: userEvent.setup() };
 }

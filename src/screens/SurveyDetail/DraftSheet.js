@@ -31,10 +31,10 @@ export function DraftSheet({ draft, onClose }) {
     }
   }
 
-  /** A typed note is kept however the sheet is closed. */
-  function closeSheet() {
+  /** A typed note is kept however its form is left. */
+  function leaveNoteForm(proceed) {
     saveNote().catch(() => showToast(t('surveys.note.failed'), 'error'));
-    onClose();
+    proceed();
   }
 
   function confirmDeletion() {
@@ -50,7 +50,7 @@ export function DraftSheet({ draft, onClose }) {
         icon="trash-outline"
         tone="error"
         title={t('surveys.deletion.title')}
-        onClose={closeSheet}
+        onClose={onClose}
       >
         <AppText color="textSecondary">
           {t('surveys.deletion.message', { title })}
@@ -68,14 +68,14 @@ export function DraftSheet({ draft, onClose }) {
     <Sheet
       title={t('common.status.draft')}
       subtitle={title}
-      onClose={closeSheet}
+      onClose={() => leaveNoteForm(onClose)}
     >
       <NoteForm note={note} onChangeNote={setNote} onSave={saveNote} />
       <Button
         variant="danger"
         icon="trash-outline"
         label={t('surveys.deletion.start')}
-        onPress={() => setIsDeleting(true)}
+        onPress={() => leaveNoteForm(() => setIsDeleting(true))}
       />
     </Sheet>
   );
