@@ -128,7 +128,7 @@ export const scenes = {
   },
 
   async 'question-storage'(scene) {
-    const { app, page, capture } = scene;
+    const { app, capture } = scene;
     await app.setDevice({ freeMegabytes: 180 });
     await openInterview(scene, [
       buildQuestion('photo', { required: false }),
@@ -136,8 +136,6 @@ export const scenes = {
     ]);
     await capture('low');
     await app.setDevice({ freeMegabytes: 30 });
-    await pressButton(page, 'Take photo');
-    await capture('refused');
     await pressContinue(scene);
     await capture('full');
   },

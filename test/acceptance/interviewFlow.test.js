@@ -125,6 +125,18 @@ describe('attachments', () => {
     expect(await submitValues()).toEqual([]);
   });
 
+  test('lists as to fix a confirmed photo that was then removed', async () => {
+    await openInterview([photoQuestion]);
+    await InterviewPage.takePhoto();
+    await InterviewPage.pressContinue();
+    await ReviewPage.editAnswer(/Question q/);
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+    await screen.findByRole('button', { name: 'Take photo' });
+    await InterviewPage.pressBack();
+    expect(await screen.findByLabelText('To fix: 1')).toBeOnTheScreen();
+  });
+
   test('blocks the camera below 50 MB of free storage', async () => {
     await openInterview([photoQuestion], {
       preparePhone: ({ devices }) => {

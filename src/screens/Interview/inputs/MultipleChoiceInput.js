@@ -4,7 +4,8 @@ import { useDispatch } from 'react-redux';
 import { toggleOption } from '../../../controllers/interviewInput.js';
 import { ChoiceList } from './choice/ChoiceList.js';
 
-export function MultipleChoiceInput({ question, input, error }) {
+export function MultipleChoiceInput(props) {
+  const { question, input } = props;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const toggle = useCallback(
@@ -14,9 +15,7 @@ export function MultipleChoiceInput({ question, input, error }) {
 
   return (
     <ChoiceList
-      question={question}
-      input={input}
-      error={error}
+      {...props}
       instruction={t('interview.choice.chooseMany')}
       optionRole="checkbox"
       selectedIds={input.value ?? []}

@@ -4,7 +4,8 @@ import { useDispatch } from 'react-redux';
 import { changeInput } from '../../../controllers/interviewInput.js';
 import { ChoiceList } from './choice/ChoiceList.js';
 
-export function SingleChoiceInput({ question, input, error }) {
+export function SingleChoiceInput(props) {
+  const { question, input } = props;
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const selectOption = useCallback(
@@ -14,9 +15,7 @@ export function SingleChoiceInput({ question, input, error }) {
 
   return (
     <ChoiceList
-      question={question}
-      input={input}
-      error={error}
+      {...props}
       instruction={t('interview.choice.chooseOne')}
       optionRole="radio"
       selectedIds={input.value === null ? [] : [input.value]}
