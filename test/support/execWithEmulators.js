@@ -114,6 +114,8 @@ export async function execWithEmulators(commandArguments) {
         // The CLI sets the Auth and Firestore hosts and GCLOUD_PROJECT.
         FUNCTIONS_EMULATOR_HOST: `${HOST}:${emulators.functions.port}`,
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+        // Without this, discovery briefly listens on every interface.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         METADATA_SERVER_DETECTION: 'none',
         NO_UPDATE_NOTIFIER: '1',
       },
