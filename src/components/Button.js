@@ -1,4 +1,3 @@
-import { ActivityIndicator } from 'react-native';
 import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { commonStyles } from '../theme/commonStyles.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
@@ -6,6 +5,7 @@ import { radius, size, spacing } from '../theme/tokens.js';
 import { useAppTheme } from '../theme/useAppTheme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
 import { Touchable } from './Touchable.js';
 
 const LABEL_COLORS = {
@@ -43,7 +43,7 @@ export function Button({
       {...props}
     >
       {isLoading ? (
-        <ActivityIndicator aria-hidden color={colors[color]} />
+        <Spinner color={colors[color]} />
       ) : (
         icon && !hasLargeText && <Icon name={icon} size={20} color={color} />
       )}

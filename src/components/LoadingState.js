@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
+import { View } from 'react-native';
 import { commonStyles } from '../theme/commonStyles.js';
 import { useAppTheme } from '../theme/useAppTheme.js';
+import { Spinner } from './Spinner.js';
 
 export function LoadingState() {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   return (
-    <ActivityIndicator
+    <View
       accessible
+      role="progressbar"
       aria-label={t('common.loading')}
-      size="large"
-      color={colors.accent}
       style={commonStyles.fill}
-    />
+    >
+      <Spinner size="large" color={colors.accent} style={commonStyles.fill} />
+    </View>
   );
 }

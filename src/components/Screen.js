@@ -23,9 +23,10 @@ export function useContentBottomPadding() {
 
 /**
  * The frame of a screen. It shrinks with the keyboard, so `footer` stays
- * visible. `children` fill the rest and do their own scrolling.
+ * visible. `children` fill the rest and do their own scrolling. Set
+ * `avoidsKeyboard` to false when a ScrollContent with fields does that instead.
  */
-export function Screen({ header, footer, children }) {
+export function Screen({ header, footer, avoidsKeyboard = true, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bodyPadding = useInsetPadding();
@@ -33,6 +34,7 @@ export function Screen({ header, footer, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <KeyboardAvoidingView
+      enabled={avoidsKeyboard}
       behavior="padding"
       // The keyboard covers the home indicator, and so the footer's padding.
       keyboardVerticalOffset={footer ? -insets.bottom : 0}

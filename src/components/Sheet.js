@@ -91,19 +91,28 @@ export function Sheet({ onClose, isTall = false, children, ...headingProps }) {
       }}
       onClose={handleClose}
     >
-      {isTall ? (
-        <View style={[styles.tallBody, { height: height * TALL_HEIGHT_RATIO }]}>
-          {content}
-        </View>
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={commonStyles.shrink}
-          contentContainerStyle={styles.body}
-        >
-          {content}
-        </ScrollView>
-      )}
+      {/* Fabric drops a view that has only layout props, and its handler too. */}
+      <View
+        collapsable={false}
+        style={commonStyles.shrink}
+        onAccessibilityEscape={() => controls.close()}
+      >
+        {isTall ? (
+          <View
+            style={[styles.tallBody, { height: height * TALL_HEIGHT_RATIO }]}
+          >
+            {content}
+          </View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={commonStyles.shrink}
+            contentContainerStyle={styles.body}
+          >
+            {content}
+          </ScrollView>
+        )}
+      </View>
     </ActionSheet>
   );
 }
@@ -113,7 +122,7 @@ function SheetHeading({ title, subtitle, icon, tone }) {
   const styles = useStyles();
   const { close } = useSheet();
   return (
-    <View style={styles.heading} onAccessibilityEscape={() => close()}>
+    <View style={styles.heading}>
       {icon ? <IconTile icon={icon} tone={tone} size="large" /> : null}
       <TitleBlock
         role="heading"

@@ -185,3 +185,31 @@ test(
   },
   TEST_TIMEOUT_MS,
 );
+
+test(
+  'keeps the order when a ranking handle is tapped before and after a scroll',
+  async () => {
+    const optionIds = Array.from({ length: 20 }, (_, index) => `item${index}`);
+    const options = optionIds.map(id => ({ id, label: id }));
+    const survey = {
+      title: 'Priorities',
+      questions: [{ id: 'order', type: 'ranking', label: 'Order', options }],
+    };
+    const { app } = preview;
+    const { workspaceId } = await openAssignedSurvey(survey);
+    const interview = await app.startInterview(survey);
+
+    await interview.answerQuestion('order', async () => {
+      await interview.tapRankingHandle(6);
+      await interview.scrollRankingRowToTop(5);
+      await interview.tapRankingHandle(6);
+      await interview.getButton('Keep this order').click();
+    });
+    await app.finishInterview();
+    await app.waitForText('1 synced');
+
+    const [{ answers }] = await office.listResponses(workspaceId);
+    expect(answers).toEqual([{ questionId: 'order', value: optionIds }]);
+  },
+  TEST_TIMEOUT_MS,
+);

@@ -33,6 +33,7 @@ export function SignInAgainScreen({ navigation }) {
   );
   return (
     <Screen
+      avoidsKeyboard={false}
       header={<Header title={t('signIn.again.title')} left={cancelButton} />}
     >
       <ScrollContent>

@@ -1,6 +1,7 @@
 import { chooseFile } from '../../../dev/preview/chooseFile.js';
 
 const DRAG_STEP_COUNT = 12;
+const TAP_DURATION_MS = 200;
 
 /** The Interview screen. `app` is the frame that shows the app. */
 export class InterviewPage {
@@ -73,6 +74,16 @@ export class InterviewPage {
     await mouse.move(x + width / 2, y + height / 2, { steps: DRAG_STEP_COUNT });
     await mouse.up();
     await this.app.getByLabel(`${label}, position ${toIndex + 1}`).waitFor();
+  }
+
+  tapRankingHandle(index) {
+    const handle = this.app.getByTestId('ranking-handle').nth(index);
+    return handle.click({ delay: TAP_DURATION_MS });
+  }
+
+  scrollRankingRowToTop(index) {
+    const handle = this.app.getByTestId('ranking-handle').nth(index);
+    return handle.evaluate(element => element.scrollIntoView());
   }
 
   async attachPhoto(file) {

@@ -1,17 +1,13 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActivityIndicator,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText } from '../../../../components/AppText.js';
 import { Button } from '../../../../components/Button.js';
 import { Card } from '../../../../components/Card.js';
 import { ConfirmationSheet } from '../../../../components/ConfirmationSheet.js';
 import { LowStorageBanner } from '../../../../components/LowStorageBanner.js';
+import { Spinner } from '../../../../components/Spinner.js';
 import { clearInput } from '../../../../controllers/interviewInput.js';
 import { refreshFreeBytes } from '../../../../controllers/storageUsage.js';
 import { MAX_ATTACHMENT_BYTES } from '../../../../core/index.js';
@@ -36,7 +32,7 @@ function BusyCard({ message }) {
   useAnnouncement(message);
   return (
     <Card style={styles.busyCard}>
-      <ActivityIndicator aria-hidden size="large" color={colors.accent} />
+      <Spinner size="large" color={colors.accent} />
       <AppText color="textSecondary">{message}</AppText>
     </Card>
   );
