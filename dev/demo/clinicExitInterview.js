@@ -31,7 +31,7 @@ export const clinicExitInterview = {
       type: 'single',
       label: [
         'Good day. I work for Lakeside Research. We are asking people who leave this clinic about their visit, to help improve its services.',
-        'The interview takes about ten minutes. We do not record your name, and the staff will not see your answers. You may skip a question or stop at any time, and this will not affect the care that you or your family receive here in the future.',
+        'The interview takes about ten minutes. We do not record your name, and the staff will not see your answers. Taking part is your choice. You may stop at any time, and this will not affect the care that you or your family receive here in the future.',
         'Do you agree to take part?',
       ].join('\n\n'),
       hint: 'Read this aloud exactly as written.',

@@ -1,5 +1,5 @@
 import { ApiError } from '../../src/core/errors.js';
-import { DOUBLE_TAP_WINDOW_MS } from '../../src/core/index.js';
+import { FINISH_TAP_WINDOW_MS } from '../../src/core/index.js';
 import { selectInterviewId } from '../../src/redux/interviewSelectors.js';
 import { selectSession } from '../../src/redux/sessionSlice.js';
 import {
@@ -150,7 +150,7 @@ export class SceneDriver {
 
   /** Lets the next Continue or Finish count as a separate tap. */
   skipDoubleTapWindow() {
-    this.clockOffsetMs += DOUBLE_TAP_WINDOW_MS;
+    this.clockOffsetMs += FINISH_TAP_WINDOW_MS;
   }
 
   /** Enters each of `inputs` (by question id) in the open interview, with Continue. */

@@ -3,6 +3,7 @@ import {
   countCharacters,
   createDraft,
   findDroppedAttachments,
+  FINISH_TAP_WINDOW_MS,
   hasDraftInput,
   isDoubleTap,
   MAX_NOTE_LENGTH,
@@ -165,7 +166,7 @@ export const finishInterview = createAccountThunk(async context => {
   const { status, survey, draft, advancedAtMs } = selectInterview(getState());
   if (
     status !== 'open' ||
-    isDoubleTap(advancedAtMs, services.clock.now()) ||
+    isDoubleTap(advancedAtMs, services.clock.now(), FINISH_TAP_WINDOW_MS) ||
     selectReviewCounts(getState()).toFix > 0
   ) {
     return false;

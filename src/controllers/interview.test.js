@@ -2,7 +2,7 @@ import { flushPromises } from '../../test/support/flushPromises.js';
 import { createOpenInterview } from '../../test/support/interviewScenario.js';
 import { buildQuestion } from '../../test/support/questionBuilders.js';
 import { SURVEY_ID } from '../../test/support/scenario.js';
-import { DOUBLE_TAP_WINDOW_MS } from '../core/index.js';
+import { FINISH_TAP_WINDOW_MS } from '../core/index.js';
 import {
   selectInterviewId,
   selectInterviewStatus,
@@ -138,10 +138,18 @@ describe('exit', () => {
 });
 
 describe('finish', () => {
+  test('a slow second tap on the last Continue does not finish', async () => {
+    const { phone, interview } = await createOpenInterview(questions);
+    await interview.answer('House 14');
+    await phone.clock.advance(600);
+
+    expect(await phone.dispatch(finishInterview())).toBe(false);
+  });
+
   test('a double tap finishes once', async () => {
     const { phone, interview } = await createOpenInterview(questions);
     await interview.answer('House 14');
-    await phone.clock.advance(DOUBLE_TAP_WINDOW_MS);
+    await phone.clock.advance(FINISH_TAP_WINDOW_MS);
     const finish = () => phone.dispatch(finishInterview());
 
     expect(await Promise.all([finish(), finish()])).toEqual([true, false]);

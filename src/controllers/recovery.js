@@ -54,7 +54,11 @@ async function writeRecoveryFile(context, path, exportedAt) {
         return;
       }
       responseCount += 1;
-      await appendLine({ type: 'response', response });
+      // The interviewer is told that the note never leaves the phone.
+      await appendLine({
+        type: 'response',
+        response: { ...response, note: undefined },
+      });
       for (const attachment of response.attachments) {
         await writeAttachment(context, appendLine, response.id, attachment);
       }

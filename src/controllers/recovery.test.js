@@ -7,6 +7,7 @@ import {
   queueInterviews,
 } from '../../test/support/interviews.js';
 import { createSignedInPhone } from '../../test/support/scenario.js';
+import { setDraftNote } from './interview.js';
 import { exportRecoveryFile } from './recovery.js';
 
 const createPhotoPhone = () =>
@@ -32,6 +33,15 @@ test('exports the drafts and the unsynced responses, but no synced one', async (
   const lines = await exportLines(phone, 'response');
 
   expect(lines.map(line => line.response.id)).toEqual([draftId, queuedId]);
+});
+
+test("leaves out the interviewer's note", async () => {
+  const { phone } = await createSignedInPhone();
+  await phone.dispatch(setDraftNote(await leaveDraft(phone), 'Blue gate'));
+
+  const [{ response }] = await exportLines(phone, 'response');
+
+  expect(response).not.toHaveProperty('note');
 });
 
 test('exports a large file whole, in several chunks', async () => {

@@ -75,8 +75,13 @@ export function createFormatters({ locale, t, clock }) {
       unitIndex += 1;
     }
     const precision = amount < 10 ? 10 : 1;
+    // A small file must not look empty.
+    const stepCount = Math.max(
+      Math.round(amount * precision),
+      Math.sign(amount),
+    );
     return t(`common.units.${BYTE_UNITS[unitIndex]}`, {
-      amount: formatNumber(Math.round(amount * precision) / precision),
+      amount: formatNumber(stepCount / precision),
     });
   }
 

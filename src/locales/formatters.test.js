@@ -44,6 +44,7 @@ test.each([
   ['en', 0, '0 KB'],
   ['en', 180 * 1024 ** 2, '180 MB'],
   ['en', 1023 * 1024 ** 2, '1 GB'],
+  ['en', 45, '0.1 KB'],
   ['fr', 2.1 * 1024 ** 3, '2,1 Go'],
 ])('formats bytes in %s: %d is "%s"', (locale, byteCount, expectedText) => {
   const { formatBytes } = createTestFormatters(locale);

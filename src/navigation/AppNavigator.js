@@ -87,7 +87,8 @@ export function AppNavigator() {
   const screenOptions = {
     headerShown: false,
     cardStyle: commonStyles.fill,
-    animation: useReducedMotion() ? 'none' : 'default',
+    // The default transition can scale a screen while its list measures itself.
+    animation: useReducedMotion() ? 'none' : 'slide_from_right',
   };
   return (
     <NavigationContainer

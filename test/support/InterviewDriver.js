@@ -6,7 +6,11 @@ import {
 } from '../../src/controllers/interview.js';
 import { changeInput } from '../../src/controllers/interviewInput.js';
 import { continueInterview } from '../../src/controllers/interviewNavigation.js';
-import { DOUBLE_TAP_WINDOW_MS, END } from '../../src/core/index.js';
+import {
+  DOUBLE_TAP_WINDOW_MS,
+  END,
+  FINISH_TAP_WINDOW_MS,
+} from '../../src/core/index.js';
 import {
   selectCurrentQuestion,
   selectInput,
@@ -61,7 +65,7 @@ export class InterviewDriver {
   }
 
   async finish() {
-    await this.phone.clock.advance(DOUBLE_TAP_WINDOW_MS);
+    await this.phone.clock.advance(FINISH_TAP_WINDOW_MS);
     return this.phone.dispatch(finishInterview());
   }
 

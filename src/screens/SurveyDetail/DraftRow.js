@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters.js';
 import { spacing } from '../../theme/tokens.js';
 import { getResponseTitle } from '../shared/getResponseTitle.js';
 
-export function DraftRow({ draft, onResume, onEdit }) {
+export function DraftRow({ draft, surveyVersion, onResume, onEdit }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const title = getResponseTitle(draft, t('surveys.drafts.untitled'));
@@ -14,7 +14,12 @@ export function DraftRow({ draft, onResume, onEdit }) {
     questionNumber: draft.questionNumber,
     time: formatDateTime(draft.updatedAt),
   });
-  const subtitleLines = [draft.note && draft.label, position];
+  const subtitleLines = [
+    draft.note && draft.label,
+    position,
+    draft.surveyVersion !== surveyVersion &&
+      t('surveys.version', { version: draft.surveyVersion }),
+  ];
   return (
     <ListRow
       icon="create-outline"

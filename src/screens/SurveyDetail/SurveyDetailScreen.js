@@ -102,6 +102,7 @@ export function SurveyDetailScreen({ navigation, route }) {
     <CardSegment isFirst={index === 0} isLast={index === drafts.length - 1}>
       <DraftRow
         draft={draft}
+        surveyVersion={survey.readyVersion}
         onResume={() => openInterview(resumeInterview(draft.id))}
         onEdit={() => setEditedDraft(draft)}
       />

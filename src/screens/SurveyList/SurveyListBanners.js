@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
-import { selectUnreadableCount } from '../../redux/responsesSlice.js';
+import {
+  selectTotalCounts,
+  selectUnreadableCount,
+} from '../../redux/responsesSlice.js';
 import { describeError } from '../shared/describeError.js';
 import { selectCanReachOffice } from '../shared/selectCanReachOffice.js';
 import {
@@ -18,6 +21,9 @@ export function SurveyListBanners({ refreshError }) {
   const navigation = useNavigation();
   const refreshSurveys = useSurveyRefresh();
   const unreadableCount = useFocusedSelector(selectUnreadableCount);
+  const failedCount = useFocusedSelector(
+    state => selectTotalCounts(state).failed,
+  );
   const canReachOffice = useFocusedSelector(selectCanReachOffice);
   const progressAction = {
     label: t('progress.open'),
@@ -28,6 +34,14 @@ export function SurveyListBanners({ refreshError }) {
       <OfflineBanner />
       <SignInBanner />
       <SyncRequestBanner action={canReachOffice ? progressAction : null} />
+      {failedCount > 0 && canReachOffice && (
+        <Banner
+          tone="warning"
+          title={t('progress.failed.title', { count: failedCount })}
+          message={t('progress.failed.safe', { count: failedCount })}
+          action={progressAction}
+        />
+      )}
       <FreeSpaceBanner />
       {unreadableCount > 0 && (
         <Banner

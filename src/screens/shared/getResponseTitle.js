@@ -1,4 +1,4 @@
-/** The interviewer's note, else the label from the answers, else `fallback`. */
-export function getResponseTitle(summary, fallback) {
-  return summary.note || summary.label || fallback;
+/** A note says how to resume a draft; a finished interview goes by its answers. */
+export function getResponseTitle({ status, note, label }, fallback) {
+  return (status === 'draft' ? note || label : label || note) || fallback;
 }

@@ -1,4 +1,4 @@
-import { DOUBLE_TAP_WINDOW_MS } from '../../../src/core/index.js';
+import { FINISH_TAP_WINDOW_MS } from '../../../src/core/index.js';
 import { InterviewPage } from './InterviewPage.js';
 
 /** The screens around an interview. `app` is the frame that shows the app. */
@@ -40,7 +40,7 @@ export class AppPage {
       exact: true,
     });
     // A press that ends sooner after Continue counts as part of a double tap.
-    await button.click({ delay: DOUBLE_TAP_WINDOW_MS });
+    await button.click({ delay: FINISH_TAP_WINDOW_MS });
     await this.waitForText('Interview finished');
   }
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { DOUBLE_TAP_WINDOW_MS } from '../../../src/core/index.js';
+import { FINISH_TAP_WINDOW_MS } from '../../../src/core/index.js';
 import {
   pressButton,
   pressElement,
@@ -9,7 +9,7 @@ import {
 
 /** Lets the next Continue or Finish count as a separate tap. */
 export function passDoubleTapWindow(phone) {
-  return runAndSettle(() => phone.clock.advance(DOUBLE_TAP_WINDOW_MS));
+  return runAndSettle(() => phone.clock.advance(FINISH_TAP_WINDOW_MS));
 }
 
 export const InterviewPage = {
