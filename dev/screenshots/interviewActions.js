@@ -1,6 +1,6 @@
 import { AREA_LIST } from './interviewFixtures.js';
 
-export const SURVEY = { id: 'water', title: 'Household water use' };
+const SURVEY = { id: 'water', title: 'Household water use' };
 
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();

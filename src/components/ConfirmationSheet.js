@@ -3,23 +3,18 @@ import { AppText } from './AppText.js';
 import { Sheet } from './Sheet.js';
 import { SheetButton } from './SheetButton.js';
 
-/** Open while mounted. `onConfirm` runs after `onClose`. */
+/** Confirms a deletion. Open while mounted; `onConfirm` runs after `onClose`. */
 export function ConfirmationSheet({
   message,
   confirmLabel,
-  isDestructive = false,
   onConfirm,
   ...sheetProps
 }) {
   const { t } = useTranslation();
   return (
-    <Sheet tone={isDestructive ? 'error' : 'accent'} {...sheetProps}>
+    <Sheet tone="error" {...sheetProps}>
       <AppText color="textSecondary">{message}</AppText>
-      <SheetButton
-        variant={isDestructive ? 'danger' : 'filled'}
-        label={confirmLabel}
-        onPress={onConfirm}
-      />
+      <SheetButton variant="danger" label={confirmLabel} onPress={onConfirm} />
       <SheetButton variant="outlined" label={t('common.cancel')} />
     </Sheet>
   );

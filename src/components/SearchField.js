@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from './IconButton.js';
 import { TextField } from './TextField.js';
 
-export function SearchField({ value, onChangeText, label, ...props }) {
+export function SearchField({ value, onChangeText, ...props }) {
   const { t } = useTranslation();
-  const name = label ?? t('common.search');
+  const label = t('common.search');
   return (
     <TextField
       isRounded
       icon="search"
       role="searchbox"
-      aria-label={name}
-      placeholder={name}
+      aria-label={label}
+      placeholder={label}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}

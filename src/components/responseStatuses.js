@@ -1,5 +1,5 @@
 /** The icon and tone of each response status, in display order. */
-export const STATUS_APPEARANCES = {
+const STATUS_APPEARANCES = {
   draft: { icon: 'create-outline', tone: 'neutral' },
   completed: { icon: 'time-outline', tone: 'warning' },
   uploading: { icon: 'cloud-upload-outline', tone: 'accent' },

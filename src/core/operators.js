@@ -2,7 +2,7 @@ import { isAnswered } from './answers.js';
 import { getOption } from './questions.js';
 
 /** Converts a rule value or option id to a number, or to NaN. */
-export function toNumber(value) {
+function toNumber(value) {
   return String(value).trim() === '' ? NaN : Number(value);
 }
 

@@ -31,7 +31,7 @@ function reduceToBaseLetters(text) {
     .replace(VARIANT_LETTERS, letter => BASE_LETTERS[letter]);
 }
 
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   const lowerCaseText = text.toLowerCase();
   // Most labels of a large list are ASCII, and need none of the three passes.
   return (

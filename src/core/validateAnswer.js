@@ -3,7 +3,7 @@ import { isCalendarDate } from './calendarDate.js';
 import { isNonBlankString, isRecord } from './fieldReader.js';
 import { countCharacters } from './textLength.js';
 
-export const MAX_OTHER_TEXT_LENGTH = 1000;
+const MAX_OTHER_TEXT_LENGTH = 1000;
 
 export function createAnswerError(code, params = {}) {
   return { code, params };

@@ -29,8 +29,7 @@ export const selectQuestionNumber = state =>
   selectDraft(state)?.questionNumber ?? 1;
 export const selectIsReviewing = state =>
   selectDraft(state)?.currentQuestionId === END;
-export const selectIsEditingFromReview = state =>
-  Boolean(selectDraft(state)?.reviewEditQuestionId);
+
 export const selectInterviewAttachments = state =>
   selectDraft(state)?.attachments ?? NO_ITEMS;
 

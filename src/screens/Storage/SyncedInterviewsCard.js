@@ -40,7 +40,6 @@ export function SyncedInterviewsCard({ syncedCount, onCleared }) {
       <FieldError message={clearing.error && t('storage.synced.failed')} />
       {isConfirming && (
         <ConfirmationSheet
-          isDestructive
           icon="trash-outline"
           title={t('storage.synced.confirmTitle', { count: syncedCount })}
           message={t('storage.synced.confirmMessage')}

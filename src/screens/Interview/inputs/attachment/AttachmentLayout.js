@@ -52,7 +52,6 @@ function RemoveButton({ question }) {
       />
       {isConfirming && (
         <ConfirmationSheet
-          isDestructive
           icon="trash-outline"
           title={t(`interview.attachment.removeTitle.${question.type}`)}
           message={t('interview.attachment.removeMessage')}
