@@ -50,11 +50,6 @@ export function createAuthApi(client) {
       return client.signOut();
     },
 
-    async getCurrentUserId() {
-      const { auth } = await client.getConnection();
-      return auth.currentUser?.uid ?? null;
-    },
-
     /** Without `force`, makes no request while the ID token is valid. */
     async refreshSession({ force = false } = {}) {
       try {

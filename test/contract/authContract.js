@@ -5,6 +5,16 @@ import {
   PASSWORD,
 } from '../support/backendFixtures.js';
 
+async function expectSignedIn(auth, { userId }) {
+  expect(await auth.refreshSession()).toMatchObject({ userId });
+}
+
+async function expectSignedOut(auth) {
+  await expect(auth.refreshSession()).rejects.toMatchObject({
+    code: 'session-expired',
+  });
+}
+
 export function describeAuthContract(backend) {
   const { office } = backend;
   const createAuth = (persistence = createMemoryKeychain()) =>
@@ -52,7 +62,7 @@ export function describeAuthContract(backend) {
       await expect(auth.signIn(email, PASSWORD)).rejects.toMatchObject({
         code: 'no-workspace',
       });
-      expect(await auth.getCurrentUserId()).toBeNull();
+      await expectSignedOut(auth);
     });
 
     test('accepts the new password after a change', async () => {
@@ -69,7 +79,7 @@ export function describeAuthContract(backend) {
 
       await expect(auth.signIn(session.email, 'wrong')).rejects.toThrow();
 
-      expect(await auth.getCurrentUserId()).toBe(session.userId);
+      await expectSignedIn(auth, session);
     });
 
     test('restores the user from the keychain', async () => {
@@ -91,7 +101,7 @@ export function describeAuthContract(backend) {
 
       keychain.getItem = persistence.getItem;
 
-      expect(await auth.getCurrentUserId()).toBe(session.userId);
+      await expectSignedIn(auth, session);
     });
 
     test('keeps the user when a keychain write fails', async () => {
@@ -104,9 +114,7 @@ export function describeAuthContract(backend) {
 
       await auth.refreshSession({ force: true });
 
-      expect(await createAuth(persistence).getCurrentUserId()).toBe(
-        session.userId,
-      );
+      await expectSignedIn(createAuth(persistence), session);
     });
 
     test('empties the keychain at sign-out', async () => {
@@ -115,7 +123,7 @@ export function describeAuthContract(backend) {
       await auth.signOut();
 
       expect(persistence.items.size).toBe(0);
-      expect(await auth.getCurrentUserId()).toBeNull();
+      await expectSignedOut(auth);
     });
 
     test.each(['other', null])(
@@ -141,9 +149,7 @@ export function describeAuthContract(backend) {
     });
 
     test('reports an expired session without a user', async () => {
-      await expect(createAuth().refreshSession()).rejects.toMatchObject({
-        code: 'session-expired',
-      });
+      await expectSignedOut(createAuth());
     });
 
     test('makes a request without a user unauthenticated', async () => {

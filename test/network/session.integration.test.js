@@ -61,7 +61,7 @@ describe.each([
     await queueInterview();
     await phone.restart();
     scenario.setFault(fault, 'lookup');
-    await phone.services.auth.getCurrentUserId();
+    await phone.services.auth.refreshSession();
     scenario.clearFault();
 
     await expectUploadWithoutPassword();

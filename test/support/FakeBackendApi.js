@@ -69,11 +69,6 @@ export function createFakeApi(server, { persistence, transport }) {
       await persistence.removeItem(TOKEN_KEY);
     },
 
-    async getCurrentUserId() {
-      const { token } = await getConnection();
-      return token?.userId ?? null;
-    },
-
     async refreshSession({ force = false } = {}) {
       const token = await getToken(force);
       if (!token) {
