@@ -72,7 +72,7 @@ async function queryStatus(name, operation) {
   return (await isLocationEnabled()) ? status : 'switchedOff';
 }
 
-/** `name` is 'location' or 'notifications'. */
+/** `name` is 'location' or 'notifications'; `openSettings` also takes 'camera'. */
 export const permissions = {
   checkPermission: name => queryStatus(name, CHECK),
 
@@ -81,7 +81,11 @@ export const permissions = {
   async openSettings(name) {
     if (name === 'notifications') {
       await openSettings('notifications');
-    } else if (Platform.OS === 'android' && !(await isLocationEnabled())) {
+    } else if (
+      name === 'location' &&
+      Platform.OS === 'android' &&
+      !(await isLocationEnabled())
+    ) {
       await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS');
     } else {
       await openSettings('application');

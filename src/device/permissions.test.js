@@ -86,3 +86,12 @@ test("opens Android's location settings while location is switched off", async (
     'android.settings.LOCATION_SOURCE_SETTINGS',
   );
 });
+
+test("opens the app's settings for the camera while location is switched off", async () => {
+  setAndroidLocation('granted', 'granted');
+  isLocationEnabled.mockResolvedValue(false);
+
+  await permissions.openSettings('camera');
+
+  expect(library.openSettings).toHaveBeenCalledWith('application');
+});
