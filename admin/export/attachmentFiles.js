@@ -1,24 +1,19 @@
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import {
-  buildRemoteKey,
-  MIME_TYPES_BY_EXTENSION,
-} from '../../functions/mediaRules.js';
+import { buildRemoteKey, getFileExtension } from '../../src/core/index.js';
 import { AdminError } from '../AdminError.js';
 
 const MAX_NAME_PART_LENGTH = 60;
 
 /** The index keeps names distinct after sanitizing, and on case-insensitive file systems. */
 function buildFileName(responseId, { questionId, mimeType }, index) {
-  const sanitize = id =>
+  const sanitizeId = id =>
     String(id)
       .replace(/[^\w-]/g, '_')
       .slice(0, MAX_NAME_PART_LENGTH);
-  const [extension] = [...MIME_TYPES_BY_EXTENSION].find(
-    ([, type]) => type === mimeType,
-  ) ?? ['bin'];
-  return `${sanitize(responseId)}_${index + 1}_${sanitize(
+  const extension = getFileExtension(mimeType) ?? 'bin';
+  return `${sanitizeId(responseId)}_${index + 1}_${sanitizeId(
     questionId,
   )}.${extension}`;
 }

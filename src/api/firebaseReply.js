@@ -1,4 +1,5 @@
 import { ApiError } from '../core/errors.js';
+import { parseJson } from '../core/parseJson.js';
 
 const TRANSIENT_STATUSES = [404, 408, 429];
 
@@ -8,14 +9,6 @@ const SESSION_REFUSALS =
 
 export function isSuccessStatus(status) {
   return status >= 200 && status < 300;
-}
-
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
 }
 
 /** A query is answered with an array, which can hold an error after results. */

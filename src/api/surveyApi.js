@@ -14,6 +14,7 @@ import {
 } from 'firebase/firestore/lite';
 import mapValues from 'lodash-es/mapValues.js';
 import { ApiError } from '../core/errors.js';
+import { isValidDocumentId } from '../core/ids.js';
 import { readDocument } from './readDocument.js';
 
 /** Small, because one survey can be 1 MiB and a cut page is fetched again. */
@@ -45,17 +46,13 @@ function startAfterCursor({ seconds, nanoseconds, id }) {
   return startAfter(new Timestamp(seconds, nanoseconds), id);
 }
 
-/** A list id is the office's text, and must not be read as a path. */
-function isDocumentId(id) {
-  return !/^\.{0,2}$|^__.*__$|\//.test(id);
-}
-
 export function createSurveyApi(client) {
   function readListDocument(listId, ...subpath) {
     return client.runAsUser(async firestore => {
       const path = ['cascadeLists', listId, ...subpath].join('/');
+      // A list id is the office's text, and must not be read as a path.
       const data =
-        isDocumentId(listId) && (await readDocument(doc(firestore, path)));
+        isValidDocumentId(listId) && (await readDocument(doc(firestore, path)));
       if (!data) {
         throw new ApiError('not-found', `${path} is not in this workspace.`);
       }

@@ -33,7 +33,7 @@ function shortenText(text) {
   );
 }
 
-/** Joins the first text and the first location on the path; '' without both. */
+/** Joins the first text and the first location on the path; '' with neither. */
 export function buildDraftLabel(survey, draft) {
   const text = findFirstInput(survey, draft, 'text')?.value;
   const locationLabels = findFirstInput(survey, draft, 'cascade')?.labels ?? [];

@@ -1,10 +1,10 @@
 import { MAX_ID_BYTES } from './ids.js';
-import { countUtf8Bytes } from './textLength.js';
+import { exceedsUtf8Bytes } from './textLength.js';
 
 /** Below Firestore's 1 MiB, with room in the draft for unconfirmed input. */
 const MAX_RESPONSE_BYTES = 900_000;
 
-/** Below the 1 MB limit of a stored value. */
+/** Well below the 2 MB that Android can read back from one stored value. */
 const MAX_DRAFT_BYTES = 990_000;
 
 /** What Finish and upload add: a path entry, field names and a remote key. */
@@ -12,9 +12,7 @@ const ANSWER_OVERHEAD_BYTES = MAX_ID_BYTES + 64;
 const ATTACHMENT_OVERHEAD_BYTES = 1024;
 
 function isLargerThan(value, maxBytes) {
-  const json = JSON.stringify(value);
-  // A UTF-16 code unit takes at most 3 bytes, so most values need no count.
-  return json.length * 3 > maxBytes && countUtf8Bytes(json) > maxBytes;
+  return exceedsUtf8Bytes(JSON.stringify(value), maxBytes);
 }
 
 /** Whether the confirmed answers could exceed a Firestore document's size. */

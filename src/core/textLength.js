@@ -17,3 +17,8 @@ export function countUtf8Bytes(text) {
   }
   return byteCount;
 }
+
+export function exceedsUtf8Bytes(text, maxBytes) {
+  // A UTF-16 code unit takes at most 3 bytes, so most texts need no count.
+  return text.length * 3 > maxBytes && countUtf8Bytes(text) > maxBytes;
+}

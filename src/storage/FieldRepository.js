@@ -1,5 +1,6 @@
 import mapKeys from 'lodash-es/mapKeys.js';
-import { buildKey, parseJson } from './JsonDatabase.js';
+import { parseJson } from '../core/parseJson.js';
+import { buildKey } from './JsonDatabase.js';
 
 /** A small record with one key for each field, so that writes never conflict. */
 export class FieldRepository {

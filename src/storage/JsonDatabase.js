@@ -1,33 +1,21 @@
 import chunk from 'lodash-es/chunk.js';
 import { StorageError } from '../core/errors.js';
-import { countUtf8Bytes } from '../core/textLength.js';
+import { parseJson } from '../core/parseJson.js';
+import { exceedsUtf8Bytes } from '../core/textLength.js';
 
 /** SQLite binds at most 999 parameters in one statement. */
 const MAX_BATCH_SIZE = 900;
 /** Android stores a larger row, but cannot read it back. */
 const MAX_VALUE_BYTES = 1_900_000;
-const MAX_BYTES_PER_CHARACTER = 3;
 
 /** Joins segments into a key. A segment can be any text. */
 export function buildKey(...segments) {
   return segments.map(encodeURIComponent).join('/');
 }
 
-/** Returns the value that `text` holds, or null if it is absent or not JSON. */
-export function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 function serializeValue(key, value) {
   const text = JSON.stringify(value);
-  if (
-    text.length * MAX_BYTES_PER_CHARACTER > MAX_VALUE_BYTES &&
-    countUtf8Bytes(text) > MAX_VALUE_BYTES
-  ) {
+  if (exceedsUtf8Bytes(text, MAX_VALUE_BYTES)) {
     throw new StorageError(
       'value-too-large',
       `The value of key "${key}" exceeds ${MAX_VALUE_BYTES} bytes`,

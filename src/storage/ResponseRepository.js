@@ -1,8 +1,9 @@
 import chunk from 'lodash-es/chunk.js';
 import pLimit from 'p-limit';
 import { StorageError } from '../core/errors.js';
+import { parseJson } from '../core/parseJson.js';
 import { summarizeResponse } from '../core/responseSummary.js';
-import { buildKey, parseJson } from './JsonDatabase.js';
+import { buildKey } from './JsonDatabase.js';
 import {
   EMPTY_INDEX,
   addUnsyncedId,
