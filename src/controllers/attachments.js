@@ -15,7 +15,6 @@ import { importDocument, importPhoto } from './attachmentsImport.js';
 import {
   commitDraft,
   createOpenInterviewThunk,
-  deleteAttachmentFiles,
   writeDraft,
 } from './interviewAutosave.js';
 import { AttachmentError } from './interviewErrors.js';
@@ -48,7 +47,7 @@ async function addAttachment(context, questionId, file) {
   const result = setDraftAttachment(survey, draft, attachment);
   if (result.error) {
     context.dispatch(inputRefused(result.error));
-    await deleteAttachmentFiles(context.storage, [attachment]);
+    await context.storage.attachments.deleteFiles([attachment]);
     return;
   }
   await commitDraft(context, result.draft);
@@ -149,7 +148,7 @@ export const reattachFile = createAccountThunk(
           replaceAttachmentFile(storedResponse, attachmentId, file),
       );
       dispatch(responseSaved(nextResponse));
-      await deleteAttachmentFiles(storage, [attachment]);
+      await storage.attachments.deleteFiles([attachment]);
       return true;
     } catch (error) {
       throw toAttachmentError(error);

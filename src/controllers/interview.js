@@ -4,6 +4,7 @@ import {
   createDraft,
   findDroppedAttachments,
   FINISH_TAP_WINDOW_MS,
+  getTimestamp,
   hasDraftInput,
   isDoubleTap,
   MAX_NOTE_LENGTH,
@@ -21,11 +22,7 @@ import {
 import { responseDeleted, responseSaved } from '../redux/responsesSlice.js';
 import { selectSurvey } from '../redux/surveySelectors.js';
 import { queueFinishedResponse } from './finishedResponses.js';
-import {
-  commitDraft,
-  deleteAttachmentFiles,
-  getTimestamp,
-} from './interviewAutosave.js';
+import { commitDraft } from './interviewAutosave.js';
 import { InterviewError } from './interviewErrors.js';
 
 /** Runs `operation` under `status`, and restores the status if it rejects. */
@@ -65,7 +62,7 @@ async function readDraft(storage, responseId) {
 async function removeDraft({ dispatch, storage }, storedDraft) {
   await storage.responses.deleteDraft(storedDraft.id);
   dispatch(responseDeleted(storedDraft.id));
-  await deleteAttachmentFiles(storage, storedDraft.attachments);
+  await storage.attachments.deleteFiles(storedDraft.attachments);
 }
 
 /** Leaves the newest draft in storage and in the lists, or none without input. */
@@ -139,7 +136,7 @@ export const startInterview = createAccountThunk((context, surveyId) =>
     const draft = createDraft(survey, {
       id: services.createId(),
       session,
-      startedAt: getTimestamp(services),
+      startedAt: getTimestamp(services.clock),
     });
     return { survey, draft, isStored: false };
   }),
@@ -171,14 +168,16 @@ export const finishInterview = createAccountThunk(async context => {
   ) {
     return false;
   }
-  const completedAt = getTimestamp(services);
+  const completedAt = getTimestamp(services.clock);
   const response = buildCompletedResponse(survey, draft, completedAt);
   await runWithStatus(context, 'finishing', () =>
     storage.responses.completeDraft(response),
   );
   dispatch(interviewStatusChanged('closed'));
   dispatch(queueFinishedResponse(response));
-  await deleteAttachmentFiles(storage, findDroppedAttachments(draft, response));
+  await storage.attachments.deleteFiles(
+    findDroppedAttachments(draft, response),
+  );
   return true;
 });
 

@@ -1,4 +1,8 @@
-import { findDroppedAttachments, hasDraftInput } from '../core/index.js';
+import {
+  findDroppedAttachments,
+  getTimestamp,
+  hasDraftInput,
+} from '../core/index.js';
 import { createAccountThunk } from '../redux/createAccountThunk.js';
 import { selectInterview } from '../redux/interviewSelectors.js';
 import { draftChanged, draftSaveSettled } from '../redux/interviewSlice.js';
@@ -6,10 +10,6 @@ import {
   responseSaved,
   selectUnsyncedSummary,
 } from '../redux/responsesSlice.js';
-
-export function getTimestamp({ clock }) {
-  return new Date(clock.now()).toISOString();
-}
 
 /**
  * A thunk that runs only while the open interview accepts changes, and gives
@@ -22,15 +22,6 @@ export function createOpenInterviewThunk(run) {
       ? run({ ...context, interview }, ...args)
       : undefined;
   });
-}
-
-/** A file that cannot be deleted now is removed at the next startup. */
-export function deleteAttachmentFiles(storage, attachments) {
-  return Promise.allSettled(
-    attachments.map(({ relativePath }) =>
-      storage.attachments.deleteFile(relativePath),
-    ),
-  );
 }
 
 /** Writes `draft` and records the outcome. Resolves to whether it is stored. */
@@ -57,7 +48,7 @@ export async function writeDraft({ dispatch, getState, storage }, draft) {
  */
 export async function commitDraft(context, nextDraft, uiState) {
   const { dispatch, services, storage, interview } = context;
-  const draft = { ...nextDraft, updatedAt: getTimestamp(services) };
+  const draft = { ...nextDraft, updatedAt: getTimestamp(services.clock) };
   dispatch(draftChanged({ draft, ...uiState }));
   const hasNothingToStore =
     interview.saveStatus === 'empty' &&
@@ -65,7 +56,7 @@ export async function commitDraft(context, nextDraft, uiState) {
     !hasDraftInput(draft);
   if (!hasNothingToStore && (await writeDraft(context, draft))) {
     const attachments = findDroppedAttachments(interview.draft, draft);
-    await deleteAttachmentFiles(storage, attachments);
+    await storage.attachments.deleteFiles(attachments);
   }
 }
 

@@ -1,3 +1,4 @@
+import { getTimestamp } from '../core/getTimestamp.js';
 import {
   RECOVERY_FORMAT,
   RECOVERY_FORMAT_VERSION,
@@ -71,7 +72,7 @@ async function writeRecoveryFile(context, path, exportedAt) {
 export const exportRecoveryFile = createAccountThunk(
   async (context, { title }) => {
     const { clock, fileSystem, shareSheet } = context.services;
-    const exportedAt = new Date(clock.now()).toISOString();
+    const exportedAt = getTimestamp(clock);
     const fileName = `doorstep-${exportedAt.replace(/[:.]/g, '-')}.ndjson`;
     const path = `${getExportDirectory(fileSystem)}/${fileName}`;
     await fileSystem.deletePath(getExportDirectory(fileSystem));

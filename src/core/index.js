@@ -7,6 +7,7 @@ export * from './draftNavigation.js';
 export { getPathSoFar } from './draftPath.js';
 export * from './errors.js';
 export * from './formatAnswer.js';
+export * from './getTimestamp.js';
 export { isValidDocumentId } from './ids.js';
 export * from './inputs.js';
 export * from './media.js';

@@ -34,6 +34,13 @@ export class AttachmentRepository {
     return this.fileSystem.deletePath(this.getPath(relativePath));
   }
 
+  /** Never rejects: a file that cannot be deleted now is removed at the next startup. */
+  deleteFiles(attachments) {
+    return Promise.allSettled(
+      attachments.map(({ relativePath }) => this.deleteFile(relativePath)),
+    );
+  }
+
   async deleteFilesExcept(relativePaths) {
     for (const { name } of await this.listFiles()) {
       if (!relativePaths.has(name)) {

@@ -1,4 +1,5 @@
 import { serializeError } from '../core/errors.js';
+import { getTimestamp } from '../core/getTimestamp.js';
 import { selectIsOnline, selectPermissions } from '../redux/deviceSlice.js';
 import {
   selectHasInterruptedSync,
@@ -135,7 +136,7 @@ export class AccountSync {
     }
     try {
       if (await task()) {
-        this.outcome.lastSyncAt = new Date(services.clock.now()).toISOString();
+        this.outcome.lastSyncAt = getTimestamp(services.clock);
         await this.acknowledgeSyncRequest();
       }
     } catch (error) {

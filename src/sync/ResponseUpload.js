@@ -1,8 +1,9 @@
 import isEqual from 'lodash-es/isEqual.js';
 import {
   ApiError,
-  StorageError,
   buildResponseDocument,
+  getTimestamp,
+  StorageError,
 } from '../core/index.js';
 import { selectBackgroundCount } from '../redux/deviceSlice.js';
 import { responseSaved, responseSynced } from '../redux/responsesSlice.js';
@@ -79,8 +80,8 @@ export class ResponseUpload {
     }
     if (this.signal && pendingAttachments.length > 0) {
       // Stored first, since the system may suspend the app at the deadline.
-      const nowMs = this.context.services.clock.now();
-      await this.update({ backgroundMediaAt: new Date(nowMs).toISOString() });
+      const backgroundMediaAt = getTimestamp(this.context.services.clock);
+      await this.update({ backgroundMediaAt });
     }
     for (const attachment of pendingAttachments) {
       this.attachmentId = attachment.id;
@@ -182,12 +183,7 @@ export class ResponseUpload {
         counters: storage.responses.getCounters(),
       }),
     );
-    // Startup deletes any file that remains.
-    await Promise.allSettled(
-      this.response.attachments.map(({ relativePath }) =>
-        storage.attachments.deleteFile(relativePath),
-      ),
-    );
+    await storage.attachments.deleteFiles(this.response.attachments);
   }
 
   async send(request) {
