@@ -1,13 +1,12 @@
 // Renders the launcher, notification and launch images from the logo.
 import path from 'node:path';
 import { launchChromium } from '../dev/preview/launchChromium.js';
-import { LOGO } from '../src/theme/logo.js';
+import { LAUNCH_LOGO_SIZE, LOGO } from '../src/theme/logo.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
 const ANDROID_DIRECTORY = 'android/app/src/main/res';
 const IOS_DIRECTORY = 'ios/Doorstep/Images.xcassets';
 const ANDROID_SCALES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
-const LAUNCH_LOGO_SIZE = 96;
 
 function drawTile(radius) {
   return `<rect width="${LOGO.size}" height="${LOGO.size}" rx="${radius}" fill="${LOGO.tileColor}"/>`;

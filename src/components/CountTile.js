@@ -6,7 +6,7 @@ import { useToneFill } from '../theme/useToneFill.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
-/** Goes in a TileRow: three to a line, or fewer when the labels need it. */
+/** Goes in a WrappingRow: three to a line, or fewer when the labels need it. */
 export function CountTile({ label, count, icon, tone = 'neutral', style }) {
   const countText = useFormatters().formatNumber(count);
   return (

@@ -29,6 +29,7 @@ function describeSurvey(summary, downloadingIds, downloadFailures) {
   const failure = downloadFailures.find(({ surveyId }) => surveyId === id);
   const error = isDownloading ? null : failure?.error ?? null;
   const state = getDownloadState(summary, isDownloading, error);
+  const isEnded = state === 'closed' || state === 'unassigned';
   const shownVersion = summary.storedVersions.find(
     ({ version }) => version === (readyVersion ?? summary.version),
   );
@@ -40,15 +41,15 @@ function describeSurvey(summary, downloadingIds, downloadFailures) {
     readyVersion,
     questionCount: shownVersion?.questionCount ?? 0,
     state,
-    canStart:
-      readyVersion !== null && state !== 'closed' && state !== 'unassigned',
+    isEnded,
+    canStart: readyVersion !== null && !isEnded,
     progress: summary.progress,
     error,
     problems,
   };
 }
 
-/** Every stored survey by title, with those that allow no new interview last. */
+/** Every stored survey by title, with the closed and unassigned ones last. */
 export const selectAllSurveys = createSelector(
   [
     state => state.surveys.summaries,
@@ -60,10 +61,7 @@ export const selectAllSurveys = createSelector(
       summaries.map(summary =>
         describeSurvey(summary, downloadingIds, downloadFailures),
       ),
-      [
-        survey => survey.state === 'closed' || survey.state === 'unassigned',
-        survey => survey.title.toLowerCase(),
-      ],
+      [survey => survey.isEnded, survey => survey.title.toLowerCase()],
     ),
 );
 

@@ -14,3 +14,6 @@ export const LOGO = {
   checkColor: '#FFC247',
   checkStrokeWidth: 7,
 };
+
+/** In dp, on the native launch screens and on the startup screen that follows them. */
+export const LAUNCH_LOGO_SIZE = 96;

@@ -4,8 +4,8 @@ import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Pill } from '../../components/Pill.js';
-import { PillRow } from '../../components/PillRow.js';
 import { StatusPill } from '../../components/StatusPill.js';
+import { WrappingRow } from '../../components/WrappingRow.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { commonStyles } from '../../theme/commonStyles.js';
 import { spacing } from '../../theme/tokens.js';
@@ -49,10 +49,10 @@ export function ResponseFacts({ response, isLocating }) {
           {title}
         </SurveyText>
       )}
-      <PillRow>
+      <WrappingRow>
         <StatusPill status={status} />
         <Pill label={t('interview.finished.version', { surveyVersion })} />
-      </PillRow>
+      </WrappingRow>
       <AppText variant="caption" color="textSecondary">
         {t(`interview.finished.status.${status}`)}
       </AppText>

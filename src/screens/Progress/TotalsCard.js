@@ -9,7 +9,7 @@ import {
   getStatusAppearance,
   RESPONSE_STATUSES,
 } from '../../components/responseStatuses.js';
-import { TileRow } from '../../components/TileRow.js';
+import { WrappingRow } from '../../components/WrappingRow.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { useFormatters } from '../../hooks/useFormatters.js';
 import { selectTotalCounts } from '../../redux/responsesSlice.js';
@@ -44,7 +44,7 @@ export function TotalsCard() {
           label={headline}
         />
       )}
-      <TileRow>
+      <WrappingRow>
         {RESPONSE_STATUSES.map(status => (
           <CountTile
             key={status}
@@ -54,7 +54,7 @@ export function TotalsCard() {
             {...getStatusAppearance(status, counts[status])}
           />
         ))}
-      </TileRow>
+      </WrappingRow>
       <FileTransfers />
     </Card>
   );

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { CountTile } from '../../components/CountTile.js';
 import { List } from '../../components/List.js';
-import { TileRow } from '../../components/TileRow.js';
+import { WrappingRow } from '../../components/WrappingRow.js';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector.js';
 import { selectInterviewAttachments } from '../../redux/interviewSelectors.js';
 import { spacing } from '../../theme/tokens.js';
@@ -16,7 +16,7 @@ function ReviewCounts({ counts }) {
   const { t } = useTranslation();
   const hasProblems = counts.toFix > 0;
   return (
-    <TileRow>
+    <WrappingRow>
       <CountTile
         label={t('interview.review.answered')}
         count={counts.answered}
@@ -34,7 +34,7 @@ function ReviewCounts({ counts }) {
         tone={hasProblems ? 'error' : 'neutral'}
         icon={hasProblems ? 'alert-circle' : 'alert-circle-outline'}
       />
-    </TileRow>
+    </WrappingRow>
   );
 }
 

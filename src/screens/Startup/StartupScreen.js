@@ -8,10 +8,8 @@ import {
   skipStoredSession,
 } from '../../controllers/session.js';
 import { createStyleHook } from '../../theme/createStyleHook.js';
+import { LAUNCH_LOGO_SIZE } from '../../theme/logo.js';
 import { ProblemScreen } from './ProblemScreen.js';
-
-/** The size of the logo on the native launch screens. */
-const LAUNCH_LOGO_SIZE = 96;
 
 /** `status` is any startup status except 'ready'. */
 export function StartupScreen({ status }) {

@@ -89,7 +89,6 @@ export function SurveyDetailScreen({ navigation, route }) {
     );
   }
 
-  const isEnded = survey.state === 'closed' || survey.state === 'unassigned';
   const startButton = (
     <Button
       icon="add"
@@ -110,7 +109,7 @@ export function SurveyDetailScreen({ navigation, route }) {
   );
 
   return (
-    <Screen header={header} footer={!isEnded && startButton}>
+    <Screen header={header} footer={!survey.isEnded && startButton}>
       <List
         ref={listRef}
         data={drafts}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { Pill } from '../../components/Pill.js';
-import { PillRow } from '../../components/PillRow.js';
+import { WrappingRow } from '../../components/WrappingRow.js';
 import { spacing } from '../../theme/tokens.js';
 import { describeSurveyState } from '../shared/describeSurveyState.js';
 
@@ -20,7 +20,7 @@ export function SurveyOverview({ survey }) {
           <AppText color="textSecondary">{description}</AppText>
         ) : null}
       </View>
-      <PillRow>
+      <WrappingRow>
         {canStart && (
           <Pill
             tone="success"
@@ -32,7 +32,7 @@ export function SurveyOverview({ survey }) {
           <Pill label={t('surveys.questions', { count: questionCount })} />
         )}
         <Pill label={describeSurveyState(t, survey).versionText} />
-      </PillRow>
+      </WrappingRow>
     </Card>
   );
 }

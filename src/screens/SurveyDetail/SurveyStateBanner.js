@@ -4,8 +4,8 @@ import { ProgressBar } from '../../components/ProgressBar.js';
 import { describeSurveyState } from '../shared/describeSurveyState.js';
 import { useSurveyRefresh } from '../shared/useSurveyRefresh.js';
 
-function describeConsequence(t, { state, canStart, readyVersion }) {
-  if (state === 'closed' || state === 'unassigned') {
+function describeConsequence(t, { state, isEnded, canStart, readyVersion }) {
+  if (isEnded) {
     return t('surveys.consequence.ended');
   }
   if (canStart) {

@@ -1,13 +1,13 @@
-import { PillRow } from '../../components/PillRow.js';
 import { StatusPill } from '../../components/StatusPill.js';
+import { WrappingRow } from '../../components/WrappingRow.js';
 
 /** Shows one pill for each response status in `counts`. */
 export function CountPills({ counts }) {
   return (
-    <PillRow>
+    <WrappingRow>
       {Object.entries(counts).map(([status, count]) => (
         <StatusPill key={status} status={status} count={count} />
       ))}
-    </PillRow>
+    </WrappingRow>
   );
 }

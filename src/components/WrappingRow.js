@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/tokens.js';
 
-export function PillRow({ children }) {
+/** Lays out pills or count tiles, on as many lines as they need. */
+export function WrappingRow({ children }) {
   return <View style={styles.row}>{children}</View>;
 }
 
