@@ -6,21 +6,21 @@ import { HEADER_MAX_FONT_SCALE, radius, spacing } from '../theme/tokens.js';
 import { AppText } from './AppText.js';
 
 /** The tall header of a screen that has no back button. */
-export function HeroHeader({ eyebrow, title, actions, children }) {
+export function HeroHeader({ overline, title, actions, children }) {
   const styles = useStyles();
   return (
     <View style={[styles.hero, useInsetPadding({ top: true })]}>
       <View style={[commonStyles.content, styles.content]}>
         <View style={styles.titleRow}>
           <View style={commonStyles.fill}>
-            {eyebrow ? (
+            {overline ? (
               <AppText
                 variant="caption"
                 color="onHeaderSecondary"
                 numberOfLines={1}
                 maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
               >
-                {eyebrow}
+                {overline}
               </AppText>
             ) : null}
             <AppText

@@ -54,7 +54,7 @@ async function addAttachment(context, questionId, file) {
 }
 
 /** The draft is saved first: the OS may end the process behind a picker. */
-async function attach(context, questionId, importAttachment) {
+async function runAttachmentImport(context, questionId, importAttachment) {
   const { dispatch, interview } = context;
   dispatch(interviewStatusChanged('attaching'));
   try {
@@ -79,12 +79,14 @@ async function attach(context, questionId, importAttachment) {
 /** Adds or replaces a photo. `source` is 'camera' or 'gallery'. */
 export const attachPhoto = createOpenInterviewThunk(
   (context, questionId, source) =>
-    attach(context, questionId, () => importPhoto(context, source)),
+    runAttachmentImport(context, questionId, () =>
+      importPhoto(context, source),
+    ),
 );
 
 /** Adds or replaces a document. */
 export const attachFile = createOpenInterviewThunk((context, questionId) =>
-  attach(context, questionId, () => importDocument(context)),
+  runAttachmentImport(context, questionId, () => importDocument(context)),
 );
 
 export const getAttachmentUri = createAccountThunk(

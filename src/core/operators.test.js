@@ -6,7 +6,7 @@ import { evaluateRule } from './operators.js';
 
 const options = buildOptions('a', 'b', '2', '10');
 
-function evaluate(type, value, operator, ruleValue, fields) {
+function evaluateOperator(type, value, operator, ruleValue, fields) {
   const question = buildParsedQuestion(type, {
     options,
     rows: ['First', 'Second'],
@@ -54,7 +54,7 @@ test.each([
   ['number', null, 'lessThan', 1, false],
   ['number', null, 'greaterThan', -1, false],
 ])('%s answer %j, %s %j: %s', (type, value, operator, ruleValue, expected) => {
-  expect(evaluate(type, value, operator, ruleValue)).toBe(expected);
+  expect(evaluateOperator(type, value, operator, ruleValue)).toBe(expected);
 });
 
 test("an option id takes precedence over another option's label", () => {
@@ -64,7 +64,7 @@ test("an option id takes precedence over another option's label", () => {
       { id: '2', label: '3' },
     ],
   };
-  expect(evaluate('single', '1', 'equals', '2', fields)).toBe(false);
+  expect(evaluateOperator('single', '1', 'equals', '2', fields)).toBe(false);
 });
 
 test('a label stands for its numeric id in a comparison', () => {
@@ -74,5 +74,7 @@ test('a label stands for its numeric id in a comparison', () => {
       { id: '2', label: 'Often' },
     ],
   };
-  expect(evaluate('single', '2', 'greaterThan', 'Rarely', fields)).toBe(true);
+  expect(evaluateOperator('single', '2', 'greaterThan', 'Rarely', fields)).toBe(
+    true,
+  );
 });

@@ -11,7 +11,7 @@ const range = { numberMin: 0, numberMax: 7 };
 const dates = { dateMin: '2026-01-01', dateMax: '2026-12-31' };
 const cascade = { cascadeListId: 'list' };
 
-const validate = (type, fields, answer) =>
+const validateTypedAnswer = (type, fields, answer) =>
   validateAnswer(buildParsedQuestion(type, fields), answer);
 
 test.each([
@@ -26,7 +26,7 @@ test.each([
   ['ranking', { options }, { value: ['b', 'a'] }],
   ['cascade', cascade, { value: ['x'], isLeaf: true }],
 ])('accepts %s answer %#', (type, fields, answer) => {
-  expect(validate(type, fields, answer)).toBeNull();
+  expect(validateTypedAnswer(type, fields, answer)).toBeNull();
 });
 
 test.each([
@@ -95,7 +95,7 @@ test.each([
     { value: ['x'], isLeaf: false },
   ],
 ])('reports %s %j for a %s question', (code, params, type, fields, answer) => {
-  expect(validate(type, fields, answer)).toEqual({ code, params });
+  expect(validateTypedAnswer(type, fields, answer)).toEqual({ code, params });
 });
 
 test.each([
@@ -108,5 +108,7 @@ test.each([
   ['date', '2026-02-30'],
   ['text', 5],
 ])('refuses the malformed %s value %j', (type, value) => {
-  expect(validate(type, matrix, { value }).code).toBe('invalidAnswer');
+  expect(validateTypedAnswer(type, matrix, { value }).code).toBe(
+    'invalidAnswer',
+  );
 });

@@ -4,7 +4,7 @@ import { selectIsOnline } from '../redux/deviceSlice.js';
 import { responseFailed } from '../redux/responsesSlice.js';
 import { isInterruption } from './Authorizer.js';
 import { ResponseUpload, isRefusal } from './ResponseUpload.js';
-import { UploadLane } from './UploadLane.js';
+import { UploadLimiter } from './UploadLimiter.js';
 
 const DOCUMENT_CONCURRENCY = 8;
 const ATTACHMENT_CONCURRENCY = 2;
@@ -14,14 +14,14 @@ export class UploadRun {
   constructor(context, authorizer) {
     this.context = context;
     this.authorizer = authorizer;
-    this.documentLane = new UploadLane(DOCUMENT_CONCURRENCY);
-    this.attachmentLane = new UploadLane(ATTACHMENT_CONCURRENCY);
+    this.documentLimiter = new UploadLimiter(DOCUMENT_CONCURRENCY);
+    this.attachmentLimiter = new UploadLimiter(ATTACHMENT_CONCURRENCY);
   }
 
   /** Lets a run that gave up on the network start uploads again. */
   resetFailureCount() {
-    this.documentLane.resetFailureCount();
-    this.attachmentLane.resetFailureCount();
+    this.documentLimiter.resetFailureCount();
+    this.attachmentLimiter.resetFailureCount();
   }
 
   /** Makes one attempt, records its outcome, and returns whether it synced. */
@@ -29,7 +29,7 @@ export class UploadRun {
     const { context, authorizer } = this;
     const upload = new ResponseUpload(context, authorizer, summary.id, signal);
     try {
-      await this.deliver(upload, summary);
+      await this.sendResponse(upload, summary);
       await upload.markSynced();
       return true;
     } catch (error) {
@@ -38,14 +38,14 @@ export class UploadRun {
     }
   }
 
-  async deliver(upload, summary) {
+  async sendResponse(upload, summary) {
     try {
       if (summary.hasPendingAttachments) {
-        await this.runStep(this.attachmentLane, upload, () =>
+        await this.runStep(this.attachmentLimiter, upload, () =>
           upload.sendAttachments(),
         );
       }
-      await this.runStep(this.documentLane, upload, () =>
+      await this.runStep(this.documentLimiter, upload, () =>
         upload.sendDocument(),
       );
     } catch (error) {
@@ -55,8 +55,8 @@ export class UploadRun {
     }
   }
 
-  runStep(lane, upload, step) {
-    return lane.runStep(async () => {
+  runStep(limiter, upload, step) {
+    return limiter.runStep(async () => {
       if (this.isInterrupted(upload)) {
         throw new ApiError('aborted', 'The phone is offline or out of time');
       }

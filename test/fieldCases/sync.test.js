@@ -205,7 +205,7 @@ test.each([
   },
 );
 
-test('an interview finished while a large file crawls up syncs without waiting', async () => {
+test('an interview finished during the upload of a large file syncs without waiting', async () => {
   const { phone, listResponses } = await createPhoneWithPhotoSurvey(1);
   phone.mediaStore.beforeUpload = waitForever;
   await conductInterview(phone, 'photos');

@@ -6,7 +6,7 @@ export class FaultInjector {
   constructor(phone, random) {
     this.phone = phone;
     this.random = random;
-    // Each seed has its own rates, so that calm and hostile runs both occur.
+    // Each seed has its own rates, so that runs with few and with many faults both occur.
     this.requestFaultRate = random.pickItem([0.05, 0.2, 0.5]);
     this.writeFaultRate = random.pickItem([0, 0.02, 0.1]);
     /** Functions that finish a late commit or a delayed request. */

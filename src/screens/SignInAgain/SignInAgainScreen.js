@@ -16,7 +16,7 @@ export function SignInAgainScreen({ navigation }) {
   const dispatch = useDispatch();
   const email = useSelector(state => selectSession(state)?.email);
 
-  async function submit(_email, password) {
+  async function submitForm(_email, password) {
     await dispatch(signInAgain(password));
     // The interviewer may have cancelled while the request was in flight.
     if (navigation.isFocused()) {
@@ -42,7 +42,7 @@ export function SignInAgainScreen({ navigation }) {
           <CredentialsForm
             fixedEmail={email}
             connectionMessage={t('signIn.again.connectionNeeded')}
-            onSubmit={submit}
+            onSubmit={submitForm}
           />
         </Card>
       </ScrollContent>

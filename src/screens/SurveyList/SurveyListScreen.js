@@ -111,7 +111,7 @@ function SurveyListHeader({ hasSummary }) {
   );
   return (
     <HeroHeader
-      eyebrow={workspaceName}
+      overline={workspaceName}
       title={t('surveys.title')}
       actions={actions}
     >

@@ -25,7 +25,7 @@ export function CredentialsForm({ fixedEmail, connectionMessage, onSubmit }) {
   const isEmailMissing = email.trim() === '';
   const isPasswordMissing = password === '';
 
-  function submit() {
+  function submitForm() {
     setWasSubmitted(true);
     if (isEmailMissing) {
       emailRef.current.focus();
@@ -69,7 +69,7 @@ export function CredentialsForm({ fixedEmail, connectionMessage, onSubmit }) {
         autoComplete="current-password"
         enterKeyHint="go"
         submitBehavior="submit"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
         accessory={
           <IconButton
             icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}
@@ -92,7 +92,7 @@ export function CredentialsForm({ fixedEmail, connectionMessage, onSubmit }) {
       <Button
         label={t('signIn.submit')}
         isLoading={submission.isRunning}
-        onPress={submit}
+        onPress={submitForm}
       />
     </View>
   );

@@ -8,7 +8,7 @@ export function MultipleChoiceInput(props) {
   const { question, input } = props;
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const toggle = useCallback(
+  const toggleSelection = useCallback(
     optionId => dispatch(toggleOption(question.id, optionId)),
     [dispatch, question.id],
   );
@@ -19,7 +19,7 @@ export function MultipleChoiceInput(props) {
       instruction={t('interview.choice.chooseMany')}
       optionRole="checkbox"
       selectedIds={input.value ?? []}
-      onPressOption={toggle}
+      onPressOption={toggleSelection}
     />
   );
 }

@@ -59,7 +59,8 @@ export function NumberInput({ question, input, error }) {
   const { keyboardType, hasSignButton } = getNumberKeyboard(question);
   const text = input.value ?? '';
   const choices = getNumberChoices(question, text);
-  const change = changes => dispatch(changeInput(question.id, changes));
+  const changeNumberInput = changes =>
+    dispatch(changeInput(question.id, changes));
 
   return (
     <QuestionLayout question={question} instruction={useInstruction(question)}>
@@ -81,17 +82,19 @@ export function NumberInput({ question, input, error }) {
           inputStyle={[styles.input, text !== '' && styles.filledInput]}
           accessory={
             hasSignButton && (
-              <SignButton onPress={() => change({ value: toggleSign(text) })} />
+              <SignButton
+                onPress={() => changeNumberInput({ value: toggleSign(text) })}
+              />
             )
           }
-          onChangeText={value => change({ value })}
+          onChangeText={value => changeNumberInput({ value })}
           {...focusProps}
         />
         {choices.length > 0 && (
           <NumberChoices
             numbers={choices}
             chosenNumber={input.chosenNumber}
-            onChoose={chosenNumber => change({ chosenNumber })}
+            onChoose={chosenNumber => changeNumberInput({ chosenNumber })}
           />
         )}
       </ScrollTarget>

@@ -21,7 +21,7 @@ import {
 import { spacing } from '../../../../theme/tokens.js';
 import { useAppTheme } from '../../../../theme/useAppTheme.js';
 import { QuestionLayout } from '../../controls/QuestionLayout.js';
-import { AttachmentError } from './AttachmentError.js';
+import { AttachmentErrorMessage } from './AttachmentErrorMessage.js';
 import { SourceTile } from './SourceTile.js';
 
 /** At normal text size. Sources that have less room are stacked. */
@@ -121,7 +121,7 @@ export function AttachmentLayout({ question, input, error, sources, Preview }) {
         <>
           {attachment && <Preview attachment={attachment} />}
           {sourceRow}
-          <AttachmentError question={question} error={error} />
+          <AttachmentErrorMessage question={question} error={error} />
           {attachment && <RemoveButton question={question} />}
         </>
       )}

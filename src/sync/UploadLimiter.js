@@ -5,7 +5,7 @@ import { ApiError, isConnectionError } from '../core/errors.js';
 const MAX_CONSECUTIVE_FAILURES = 3;
 
 /** Runs upload steps in order with bounded concurrency, and adapts to failures. */
-export class UploadLane {
+export class UploadLimiter {
   constructor(concurrency) {
     this.limit = pLimit(concurrency);
     this.consecutiveFailureCount = 0;

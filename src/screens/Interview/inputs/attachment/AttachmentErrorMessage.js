@@ -5,7 +5,7 @@ import { openPermissionSettings } from '../../../../controllers/permissions.js';
 import { InputError } from '../../controls/InputError.js';
 import { ScrollTarget } from '../../scrolling/ScrollTarget.js';
 
-export function AttachmentError({ question, error }) {
+export function AttachmentErrorMessage({ question, error }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
 
