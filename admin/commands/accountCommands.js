@@ -1,11 +1,8 @@
 import { AdminError } from '../AdminError.js';
+import { createProgressReporter } from './createProgressReporter.js';
+import { createWorkspaceOption, getWorkspaceId } from './options.js';
 import { promptPassword } from './promptPassword.js';
-import {
-  createProgressReporter,
-  createWorkspaceOption,
-  getWorkspaceId,
-  runConnected,
-} from './shared.js';
+import { runConnected } from './runConnected.js';
 
 const PROMPT_OPTION = [
   '--prompt-password',

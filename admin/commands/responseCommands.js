@@ -1,12 +1,12 @@
 import { Option } from 'commander';
 import { assertNoProblems } from '../AdminError.js';
+import { createProgressReporter } from './createProgressReporter.js';
 import {
-  createProgressReporter,
   createWorkspaceOption,
   getWorkspaceId,
   resolvePath,
-  runConnected,
-} from './shared.js';
+} from './options.js';
+import { runConnected } from './runConnected.js';
 import { formatStatusReport } from './statusReport.js';
 
 function runRequestSync(options, command) {

@@ -2,13 +2,13 @@ import { readCascadeListFile } from '../cascadeLists/cascadeCsv.js';
 import { AdminError } from '../AdminError.js';
 import { readSurveyFile } from '../surveys/surveyDefinition.js';
 import { withFileContext } from '../textFiles.js';
+import { createProgressReporter } from './createProgressReporter.js';
 import {
-  createProgressReporter,
   createWorkspaceOption,
   getWorkspaceId,
   resolvePath,
-  runConnected,
-} from './shared.js';
+} from './options.js';
+import { runConnected } from './runConnected.js';
 
 const DRY_RUN_OPTION = [
   '--dry-run',
