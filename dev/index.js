@@ -6,26 +6,22 @@ import firebaseSettings from '../firebase.json';
 import { createPhoneServices } from '../src/createPhoneServices.js';
 import { DatePicker } from '../src/device/DatePicker.js';
 import { registerApp } from '../src/registerApp.js';
+import { buildEmulatorConfig, DEMO_PROJECT_ID } from './emulatorConfig.js';
 import { FakeMediaStore } from './FakeMediaStore.js';
 import { FakePush } from './FakePush.js';
-import { DEMO_PROJECT_ID } from './testLogins.js';
 
 function getEmulatorAddress(name) {
   const { host, port } = firebaseSettings.emulators[name];
   return `${host}:${port}`;
 }
 
-const services = createPhoneServices({
-  apiKey: 'demo-api-key',
-  projectId: DEMO_PROJECT_ID,
-  appId: 'demo-app',
-  functionsRegion: 'us-central1',
-  emulators: {
+const services = createPhoneServices(
+  buildEmulatorConfig(DEMO_PROJECT_ID, {
     auth: getEmulatorAddress('auth'),
     firestore: getEmulatorAddress('firestore'),
     functions: getEmulatorAddress('functions'),
-  },
-});
+  }),
+);
 
 registerApp({
   services: {

@@ -14,12 +14,8 @@ import { harvestEstimate } from './demo/harvestEstimate.js';
 import { householdWaterUse } from './demo/householdWaterUse.js';
 import { marketPrices } from './demo/marketPrices.js';
 import { schoolAttendance } from './demo/schoolAttendance.js';
-import {
-  DEMO_PROJECT_ID,
-  DEMO_WORKSPACE,
-  OTHER_WORKSPACE,
-  TEST_LOGINS,
-} from './testLogins.js';
+import { DEMO_PROJECT_ID } from './emulatorConfig.js';
+import { DEMO_WORKSPACE, OTHER_WORKSPACE, TEST_LOGINS } from './testLogins.js';
 
 const LOCATIONS_PATH = fileURLToPath(
   new URL('./demo/locations.csv', import.meta.url),

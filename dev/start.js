@@ -3,6 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { openConnection } from '../admin/index.js';
 import { getEmulatorConfig } from '../test/support/emulatorConfig.js';
+import { DEMO_PROJECT_ID } from './emulatorConfig.js';
+import {
+  assertEmulatorToolsInstalled,
+  FIREBASE_CLI_ENVIRONMENT,
+} from './firebaseCli.js';
 import {
   fetchBundle,
   METRO_PORT,
@@ -13,11 +18,8 @@ import { createOfficeRouter } from './preview/officeRouter.js';
 import { LOOPBACK_HOST, startPreviewServer } from './preview/server.js';
 import { seedDemoData } from './seed.js';
 import { ChildService } from './start/ChildService.js';
-import {
-  assertPortsFree,
-  assertToolsInstalled,
-} from './start/prerequisites.js';
-import { DEMO_PROJECT_ID, TEST_LOGINS } from './testLogins.js';
+import { assertPortsFree } from './start/assertPortsFree.js';
+import { TEST_LOGINS } from './testLogins.js';
 
 const PREVIEW_PORT = 8090;
 /** Kept between runs, because phones and the preview keep their sessions. */
@@ -43,10 +45,7 @@ function startEmulators() {
       '--export-on-exit',
     ],
     env: {
-      // Otherwise function discovery listens on a random port of every interface.
-      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-      NO_UPDATE_NOTIFIER: '1',
+      ...FIREBASE_CLI_ENVIRONMENT,
       TMPDIR: temporaryDirectory,
     },
     readyText: 'All emulators ready',
@@ -111,7 +110,7 @@ async function runUntilFailure(services) {
 }
 
 async function runDevEnvironment() {
-  assertToolsInstalled();
+  assertEmulatorToolsInstalled();
   await assertPortsFree({
     'the preview': PREVIEW_PORT,
     Metro: METRO_PORT,

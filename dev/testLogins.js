@@ -1,5 +1,3 @@
-export const DEMO_PROJECT_ID = 'demo-doorstep';
-
 export const DEMO_WORKSPACE = { id: 'lakeside', name: 'Lakeside Research' };
 export const OTHER_WORKSPACE = { id: 'upland', name: 'Upland Statistics' };
 

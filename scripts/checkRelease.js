@@ -2,7 +2,7 @@
 import { execFileSync, spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { DEMO_PROJECT_ID } from '../dev/testLogins.js';
+import { DEMO_PROJECT_ID } from '../dev/emulatorConfig.js';
 import { findDevelopmentContent } from './findDevelopmentContent.js';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');

@@ -1,4 +1,5 @@
-import { DEMO_PROJECT_ID, TEST_LOGINS } from '../dev/testLogins.js';
+import { DEMO_PROJECT_ID } from '../dev/emulatorConfig.js';
+import { TEST_LOGINS } from '../dev/testLogins.js';
 
 const DEVELOPMENT_PATH_PATTERN =
   /^(admin|bench|dev|scripts|test)\/|^src\/.*\.test\.js$/;

@@ -9,7 +9,10 @@ export const geolocation = {
     const { hasGpsFix, locationPermission } = getDeviceSettings();
     await waitForDelay(hasGpsFix ? FIX_DELAY_MS : timeoutMs);
     if (!hasGpsFix) {
-      throw new DeviceError('no-position', `No fix within ${timeoutMs} ms`);
+      throw new DeviceError(
+        'position-unavailable',
+        `No fix within ${timeoutMs} ms`,
+      );
     }
     return {
       lat: -0.0917,

@@ -1,11 +1,15 @@
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import net from 'node:net';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { DEMO_PROJECT_ID } from '../../dev/emulatorConfig.js';
+import {
+  assertEmulatorToolsInstalled,
+  FIREBASE_CLI_ENVIRONMENT,
+} from '../../dev/firebaseCli.js';
 
-const PROJECT_ID = 'demo-doorstep';
 const HOST = '127.0.0.1';
 const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -20,11 +24,6 @@ const EMULATOR_NAMES = [
   'tasks',
 ];
 
-const PREREQUISITES = [
-  ['java', '-version', 'Java 17 or later'],
-  ['firebase', '--version', 'the Firebase CLI (npm i -g firebase-tools@14)'],
-];
-
 /** Signing needs no store, so nothing listens here. `test:media` sets real values. */
 const DEFAULT_MEDIA_SETTINGS = {
   MEDIA_BUCKET_URL: `http://${HOST}/doorstep`,
@@ -32,15 +31,6 @@ const DEFAULT_MEDIA_SETTINGS = {
   MEDIA_ACCESS_KEY_ID: 'test',
   MEDIA_SECRET_ACCESS_KEY: 'test',
 };
-
-function checkPrerequisites() {
-  for (const [command, versionFlag, description] of PREREQUISITES) {
-    if (spawnSync(command, [versionFlag]).status !== 0) {
-      console.error(`\`${command}\` is not on PATH: install ${description}.`);
-      process.exit(1);
-    }
-  }
-}
 
 async function findFreePorts(count) {
   const servers = Array.from({ length: count }, () =>
@@ -87,7 +77,12 @@ function quoteShellArgument(argument) {
  * on free ports, so that it works beside `npm run dev`. Resolves to its exit code.
  */
 export async function execWithEmulators(commandArguments) {
-  checkPrerequisites();
+  try {
+    assertEmulatorToolsInstalled();
+  } catch (error) {
+    console.error(error.message);
+    return 1;
+  }
   const command = commandArguments.map(quoteShellArgument).join(' ');
   const buildDirectory = path.join(ROOT_DIRECTORY, 'build');
   fs.mkdirSync(buildDirectory, { recursive: true });
@@ -101,7 +96,7 @@ export async function execWithEmulators(commandArguments) {
     [
       'emulators:exec',
       '--only=auth,firestore,functions',
-      `--project=${PROJECT_ID}`,
+      `--project=${DEMO_PROJECT_ID}`,
       '--log-verbosity=QUIET',
       `cd ${quoteShellArgument(ROOT_DIRECTORY)} && ${command}`,
     ],
@@ -111,13 +106,9 @@ export async function execWithEmulators(commandArguments) {
       env: {
         ...DEFAULT_MEDIA_SETTINGS,
         ...process.env,
+        ...FIREBASE_CLI_ENVIRONMENT,
         // The CLI sets the Auth and Firestore hosts and GCLOUD_PROJECT.
         FUNCTIONS_EMULATOR_HOST: `${HOST}:${emulators.functions.port}`,
-        FUNCTIONS_DISCOVERY_TIMEOUT: '60',
-        // Without this, discovery briefly listens on every interface.
-        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-        METADATA_SERVER_DETECTION: 'none',
-        NO_UPDATE_NOTIFIER: '1',
       },
     },
   );
