@@ -17,7 +17,7 @@ import { schoolAttendance } from './demo/schoolAttendance.js';
 import { DEMO_PROJECT_ID } from './emulatorConfig.js';
 import { DEMO_WORKSPACE, OTHER_WORKSPACE, TEST_LOGINS } from './testLogins.js';
 
-const LOCATIONS_PATH = fileURLToPath(
+export const LOCATIONS_PATH = fileURLToPath(
   new URL('./demo/locations.csv', import.meta.url),
 );
 

@@ -1,4 +1,4 @@
-import { flushPromises, waitForever } from '../test/support/flushPromises.js';
+import { flushPromises, waitForever } from '../test/support/promises.js';
 import {
   buildPhotoQuestions,
   queueInterviews,

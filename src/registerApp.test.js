@@ -1,6 +1,6 @@
 import { AppRegistry } from 'react-native';
 import { render, screen } from '@testing-library/react-native';
-import { flushPromises } from '../test/support/flushPromises.js';
+import { flushPromises } from '../test/support/promises.js';
 import { createSignedInPhone } from '../test/support/scenario.js';
 import { setPreferences } from './controllers/preferences.js';
 import { registerApp, registerConfigurationError } from './registerApp.js';

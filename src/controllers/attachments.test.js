@@ -1,4 +1,4 @@
-import { flushPromises } from '../../test/support/flushPromises.js';
+import { flushPromises, waitForever } from '../../test/support/promises.js';
 import { createOpenInterview } from '../../test/support/interviewScenario.js';
 import { buildQuestion } from '../../test/support/questionBuilders.js';
 import {
@@ -100,7 +100,7 @@ describe('photos', () => {
 
   test('Continue is ignored while a photo is being stored', async () => {
     const { phone, interview, takePhoto } = await createPhotoInterview();
-    phone.devices.imageResizer.resizePhoto = () => new Promise(() => {});
+    phone.devices.imageResizer.resizePhoto = waitForever;
     takePhoto('first');
     await interview.pressContinue();
     expect(interview.getQuestionId()).toBe('tank');

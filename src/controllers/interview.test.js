@@ -1,4 +1,4 @@
-import { flushPromises } from '../../test/support/flushPromises.js';
+import { flushPromises } from '../../test/support/promises.js';
 import { createOpenInterview } from '../../test/support/interviewScenario.js';
 import { buildQuestion } from '../../test/support/questionBuilders.js';
 import { SURVEY_ID } from '../../test/support/scenario.js';

@@ -1,4 +1,4 @@
-import { flushPromises } from '../../test/support/flushPromises.js';
+import { flushPromises } from '../../test/support/promises.js';
 import { conductInterview } from '../../test/support/interviews.js';
 import { createSignedInPhone } from '../../test/support/scenario.js';
 import { selectPermissions } from '../redux/deviceSlice.js';

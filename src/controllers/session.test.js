@@ -1,7 +1,4 @@
-import {
-  flushPromises,
-  waitForever,
-} from '../../test/support/flushPromises.js';
+import { flushPromises, waitForever } from '../../test/support/promises.js';
 import { queueInterviews } from '../../test/support/interviews.js';
 import {
   EMAIL,

@@ -1,24 +1,14 @@
-import { execFileSync } from 'node:child_process';
+import { evaluateInTimeZone } from '../../test/support/evaluateInTimeZone.js';
 import { toCalendarDate } from '../core/calendarDate.js';
 import { createPickerDates } from './pickerDates.js';
-
-/** A Jest worker cannot change its time zone, so `expression` runs in a child process. */
-function evaluateInTimeZone(timeZone, expression) {
-  const script = `
-    import { createPickerDates } from './pickerDates.js';
-    process.stdout.write(${expression});`;
-  return execFileSync(process.execPath, ['--input-type=module', '-e', script], {
-    cwd: __dirname,
-    env: { TZ: timeZone },
-    encoding: 'utf8',
-  });
-}
 
 test.each(['Pacific/Honolulu', 'Pacific/Kiritimati'])(
   'opens on the stored day in %s',
   timeZone => {
-    const expression = `createPickerDates({ value: '2026-03-01' }).value.toDateString()`;
-    expect(evaluateInTimeZone(timeZone, expression)).toBe('Sun Mar 01 2026');
+    const expression = `dates.createPickerDates({ value: '2026-03-01' }).value.toDateString()`;
+    expect(
+      evaluateInTimeZone(timeZone, 'src/device/pickerDates.js', expression),
+    ).toBe('Sun Mar 01 2026');
   },
 );
 

@@ -1,7 +1,4 @@
-import {
-  flushPromises,
-  waitForever,
-} from '../../test/support/flushPromises.js';
+import { flushPromises, waitForever } from '../../test/support/promises.js';
 import { leaveDraft } from '../../test/support/interviews.js';
 import { SURVEY_ID, createSignedInPhone } from '../../test/support/scenario.js';
 import { refreshSurveys } from '../controllers/surveys.js';

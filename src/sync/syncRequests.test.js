@@ -1,4 +1,4 @@
-import { waitForever } from '../../test/support/flushPromises.js';
+import { waitForever } from '../../test/support/promises.js';
 import { conductInterview, leaveDraft } from '../../test/support/interviews.js';
 import {
   WORKSPACE_ID,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { darkColors } from '../../src/theme/colors.js';
-import { waitForever } from '../support/flushPromises.js';
+import { waitForever } from '../support/promises.js';
 import { conductInterview, leaveDraft } from '../support/interviews.js';
 import {
   hasHeading,

@@ -6,7 +6,7 @@ import {
   buildQuestion,
   buildRule,
 } from '../support/questionBuilders.js';
-import { openInterview } from './interviewScenario.js';
+import { openInterview } from './openInterview.js';
 
 const options = buildOptions('yes', 'no');
 

@@ -6,7 +6,7 @@ import { InterviewPage } from '../support/pages/InterviewPage.js';
 import { ReviewPage } from '../support/pages/ReviewPage.js';
 import { SurveyDetailPage } from '../support/pages/SurveyDetailPage.js';
 import { buildQuestion } from '../support/questionBuilders.js';
-import { openInterview } from './interviewScenario.js';
+import { openInterview } from './openInterview.js';
 
 const QUESTIONS = ['a', 'b', 'c'].map(id => buildQuestion(id, 'text'));
 

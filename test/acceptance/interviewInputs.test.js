@@ -3,7 +3,7 @@ import range from 'lodash-es/range.js';
 import { pressButton, typeText } from '../support/pages/actions.js';
 import { InterviewPage } from '../support/pages/InterviewPage.js';
 import { buildOptions, buildQuestion } from '../support/questionBuilders.js';
-import { openInterview } from './interviewScenario.js';
+import { openInterview } from './openInterview.js';
 
 const LABEL = 'Question q';
 const options = buildOptions('a', 'b', 'c');

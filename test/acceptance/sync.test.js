@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { selectTotalCounts } from '../../src/redux/responsesSlice.js';
-import { waitForever } from '../support/flushPromises.js';
+import { waitForever } from '../support/promises.js';
 import {
   buildPhotoQuestions,
   conductInterview,

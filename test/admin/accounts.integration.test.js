@@ -7,8 +7,8 @@ import {
   setUserDisabled,
 } from '../../admin/index.js';
 import { listMembers } from '../../admin/users.js';
+import { createMemoryKeychain } from '../support/backendFixtures.js';
 import { createEmulatorApi } from '../support/emulatorApi.js';
-import { createFakeDevices } from '../support/fakeDevices.js';
 import { buildQuestion } from '../support/questionBuilders.js';
 import { setUpWorkspaces } from './TestWorkspace.js';
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
 
 function signIn({ email, password }) {
   const { auth } = createEmulatorApi({
-    persistence: createFakeDevices().keychain,
+    persistence: createMemoryKeychain(),
   });
   return auth.signIn(email, password);
 }

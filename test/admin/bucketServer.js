@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { LoopbackServer } from '../support/LoopbackServer.js';
 
 /**
  * Starts an object store on loopback for the test file. It does not check signatures.
@@ -13,7 +12,9 @@ export function setUpBucketServer() {
     MEDIA_ACCESS_KEY_ID: 'test',
     MEDIA_SECRET_ACCESS_KEY: 'test',
   };
-  const server = createServer(async (request, reply) => {
+  let server;
+
+  async function handleRequest(request, reply) {
     const remoteKey = decodeURIComponent(request.url.split('?')[0].slice(1));
     if (request.method === 'PUT') {
       objects.set(remoteKey, await buffer(request));
@@ -23,14 +24,13 @@ export function setUpBucketServer() {
         .writeHead(objects.has(remoteKey) ? 200 : 404)
         .end(objects.get(remoteKey));
     }
-  });
+  }
+
   beforeAll(async () => {
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    environment.MEDIA_BUCKET_URL = `http://127.0.0.1:${server.address().port}`;
+    server = await LoopbackServer.start();
+    server.handleRequest = handleRequest;
+    environment.MEDIA_BUCKET_URL = `http://${server.host}`;
   });
-  afterAll(() => {
-    server.close();
-    server.closeAllConnections();
-  });
+  afterAll(() => server.close());
   return { objects, environment };
 }

@@ -1,8 +1,7 @@
-import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { formatStatusReport } from '../../admin/commands/statusReport.js';
 import { selectTarget } from '../../admin/commands/target.js';
+import { LoopbackServer } from '../support/LoopbackServer.js';
 import { EMULATOR_ENVIRONMENT, runCli } from './runCli.js';
 import { setUpWorkspaces } from './TestWorkspace.js';
 
@@ -121,10 +120,9 @@ describe('selectTarget', () => {
   });
 
   test('names an emulator that has stopped', async () => {
-    const server = createServer().listen(0, '127.0.0.1');
-    await once(server, 'listening');
-    const address = `127.0.0.1:${server.address().port}`;
-    await once(server.close(), 'close');
+    const server = await LoopbackServer.start();
+    const address = server.host;
+    await server.close();
     await expect(
       selectTarget(
         {},

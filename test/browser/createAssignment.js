@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { fileURLToPath } from 'node:url';
 import {
   assignSurvey,
   createUsers,
@@ -8,10 +7,7 @@ import {
   publishSurvey,
   readCascadeListFile,
 } from '../../admin/index.js';
-
-const LOCATIONS_PATH = fileURLToPath(
-  new URL('../../dev/demo/locations.csv', import.meta.url),
-);
+import { LOCATIONS_PATH } from '../../dev/seed.js';
 
 /** Publishes a demo survey under new ids, for a new account in a new workspace. */
 export async function createAssignment(connection, demoSurvey) {

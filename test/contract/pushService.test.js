@@ -5,22 +5,14 @@ import {
   createSignedInClient,
 } from '../support/backendFixtures.js';
 import { FakeBackend } from '../support/FakeBackend.js';
+import { createFakeDevices } from '../support/fakeDevices.js';
 
 const MESSAGE = { type: 'assignment', id: 'water' };
 
 function createDevices(permissionStatus) {
-  const pressHandlers = new Set();
-  return {
-    platform: 'ios',
-    permissions: { checkPermission: async () => permissionStatus },
-    notifications: {
-      onPress(handler) {
-        pressHandlers.add(handler);
-        return () => pressHandlers.delete(handler);
-      },
-      press: message => pressHandlers.forEach(handler => handler(message)),
-    },
-  };
+  const { permissions, notifications } = createFakeDevices();
+  permissions.statuses.notifications = permissionStatus;
+  return { platform: 'ios', permissions, notifications };
 }
 
 async function setUpPushService(devices = createDevices('allowed')) {

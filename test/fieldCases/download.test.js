@@ -8,9 +8,10 @@ import {
   selectSurveys,
 } from '../../src/redux/surveySelectors.js';
 import { buildNationalList } from '../support/buildNationalList.js';
-import { flushPromises, waitForever } from '../support/flushPromises.js';
+import { flushPromises, waitForever } from '../support/promises.js';
 import { InterviewDriver } from '../support/InterviewDriver.js';
 import { leaveDraft, queueInterviews } from '../support/interviews.js';
+import { buildRule } from '../support/questionBuilders.js';
 import {
   SURVEY_ID,
   createSignedInPhone,
@@ -149,15 +150,11 @@ describe('a version 1 draft after version 2 changed the questions and the list',
   });
 });
 
-const buildRule = targetQuestionId => ({
-  questionId: 'name',
-  operator: 'answered',
-  targetQuestionId,
-});
+const buildSkipRule = targetId => buildRule('name', 'answered', null, targetId);
 
 test.each([
-  ['unknownRuleTarget', [{ ...NAME, skipRules: [buildRule('missing')] }]],
-  ['targetNotLater', [{ ...NAME, skipRules: [buildRule('name')] }]],
+  ['unknownRuleTarget', [{ ...NAME, skipRules: [buildSkipRule('missing')] }]],
+  ['targetNotLater', [{ ...NAME, skipRules: [buildSkipRule('name')] }]],
   ['missingList', [AREA]],
 ])(
   'a survey with the fault %s is flagged, and the others work',

@@ -4,7 +4,7 @@ import {
   createDeferred,
   flushPromises,
   waitForever,
-} from '../support/flushPromises.js';
+} from '../support/promises.js';
 import { conductInterview } from '../support/interviews.js';
 import { createSignedInPhone } from '../support/scenario.js';
 

@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { attachFile, attachPhoto } from '../../src/controllers/attachments.js';
 import { selectCascadeNode } from '../../src/controllers/cascade.js';
 import {
@@ -9,6 +8,7 @@ import {
   selectReviewCounts,
   selectReviewItems,
 } from '../../src/redux/interviewSelectors.js';
+import { evaluateInTimeZone } from '../support/evaluateInTimeZone.js';
 import { createOpenInterview } from '../support/interviewScenario.js';
 import {
   buildOptions,
@@ -90,15 +90,7 @@ test.each([
   ]);
 });
 
-/** Jest cannot change its own time zone, so a child process evaluates this. */
-function evaluateInTimeZone(timeZone, expression) {
-  const script = `import * as dates from './src/core/calendarDate.js';
-    process.stdout.write(${expression});`;
-  return execFileSync(process.execPath, ['--input-type=module', '-e', script], {
-    env: { TZ: timeZone },
-    encoding: 'utf8',
-  });
-}
+const DATE_MODULE_PATH = 'src/core/calendarDate.js';
 
 test.each([
   ['23:30', 'Pacific/Honolulu', 'Pacific/Kiritimati'],
@@ -112,6 +104,7 @@ test.each([
     await interview.answer(
       evaluateInTimeZone(
         firstZone,
+        DATE_MODULE_PATH,
         `dates.toCalendarDate(new Date('2026-03-19T${time}'))`,
       ),
     );
@@ -122,6 +115,7 @@ test.each([
     expect(
       evaluateInTimeZone(
         secondZone,
+        DATE_MODULE_PATH,
         `dates.fromCalendarDate('${value}').toDateString()`,
       ),
     ).toBe('Thu Mar 19 2026');

@@ -3,7 +3,7 @@ import { deleteDraft } from '../../src/controllers/interview.js';
 import { changeInput } from '../../src/controllers/interviewInput.js';
 import { continueInterview } from '../../src/controllers/interviewNavigation.js';
 import { selectFinishConfirmation } from '../../src/redux/responsesSlice.js';
-import { flushPromises, waitForever } from '../support/flushPromises.js';
+import { flushPromises, waitForever } from '../support/promises.js';
 import { createOpenInterview } from '../support/interviewScenario.js';
 import { buildQuestion } from '../support/questionBuilders.js';
 

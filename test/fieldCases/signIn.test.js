@@ -12,7 +12,7 @@ import {
   createDeferred,
   flushPromises,
   waitForever,
-} from '../support/flushPromises.js';
+} from '../support/promises.js';
 import {
   conductInterview,
   leaveDraft,

@@ -2,7 +2,7 @@ import { refreshSurveys } from '../../src/controllers/surveys.js';
 import { syncNow } from '../../src/controllers/sync.js';
 import { ApiError } from '../../src/core/errors.js';
 import { selectTotalCounts } from '../../src/redux/responsesSlice.js';
-import { flushPromises, waitForever } from '../support/flushPromises.js';
+import { flushPromises, waitForever } from '../support/promises.js';
 import {
   buildPhotoQuestions,
   conductInterview,

@@ -13,7 +13,7 @@ import {
 } from '../support/emulatorApi.js';
 import { setUpEmulatorBackend } from '../support/emulatorBackend.js';
 import { FaultProxy } from '../support/FaultProxy.js';
-import { flushPromises } from '../support/flushPromises.js';
+import { flushPromises } from '../support/promises.js';
 import { queueInterviews } from '../support/interviews.js';
 import { TestPhone } from '../support/TestPhone.js';
 

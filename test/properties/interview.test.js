@@ -19,7 +19,7 @@ import {
   selectReviewItems,
   selectSaveStatus,
 } from '../../src/redux/interviewSelectors.js';
-import { flushPromises } from '../support/flushPromises.js';
+import { flushPromises } from '../support/promises.js';
 import { createOpenInterview } from '../support/interviewScenario.js';
 import { SURVEY_ID } from '../support/scenario.js';
 import {

@@ -1,5 +1,5 @@
 import { ApiError } from '../../src/core/errors.js';
-import { createDeferred } from '../support/flushPromises.js';
+import { createDeferred } from '../support/promises.js';
 
 /** Makes a phone's requests and storage writes fail at random. */
 export class FaultInjector {

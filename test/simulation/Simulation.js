@@ -8,7 +8,7 @@ import {
   selectStartupStatus,
 } from '../../src/redux/sessionSlice.js';
 import { selectSignInReason } from '../../src/redux/syncSlice.js';
-import { flushPromises } from '../support/flushPromises.js';
+import { flushPromises } from '../support/promises.js';
 import {
   EMAIL,
   PASSWORD,

@@ -1,5 +1,5 @@
 import minBy from 'lodash-es/minBy.js';
-import { flushPromises } from './flushPromises.js';
+import { flushPromises } from './promises.js';
 
 /** A clock that moves only when told to. Its timers ignore wall clock changes. */
 export class FakeClock {

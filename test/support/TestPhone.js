@@ -7,7 +7,7 @@ import { selectSession } from '../../src/redux/sessionSlice.js';
 import { createStorageServices } from '../../src/storage/createStorageServices.js';
 import { FakeClock } from './FakeClock.js';
 import { createFakeDevices } from './fakeDevices.js';
-import { flushPromises, waitForever } from './flushPromises.js';
+import { flushPromises, waitForever } from './promises.js';
 import { MemoryDatabase } from './MemoryDatabase.js';
 
 const passThrough = (operation, execute) => execute();

@@ -1,5 +1,5 @@
 import { selectDrafts } from '../../src/redux/responsesSlice.js';
-import { flushPromises } from './flushPromises.js';
+import { flushPromises } from './promises.js';
 import { InterviewDriver } from './InterviewDriver.js';
 import { createSignedInPhone, SURVEY_ID } from './scenario.js';
 

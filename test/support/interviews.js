@@ -1,7 +1,7 @@
 import { attachPhoto } from '../../src/controllers/attachments.js';
 import { END } from '../../src/core/index.js';
 import { selectCurrentQuestion } from '../../src/redux/interviewSelectors.js';
-import { flushPromises } from './flushPromises.js';
+import { flushPromises } from './promises.js';
 import { InterviewDriver } from './InterviewDriver.js';
 import { SURVEY_ID } from './scenario.js';
 

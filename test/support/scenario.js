@@ -2,7 +2,7 @@ import { completePermissionsIntro } from '../../src/controllers/permissions.js';
 import { signIn } from '../../src/controllers/session.js';
 import { FakeBackend } from './FakeBackend.js';
 import { FakeClock } from './FakeClock.js';
-import { flushPromises } from './flushPromises.js';
+import { flushPromises } from './promises.js';
 import { TestPhone } from './TestPhone.js';
 
 export const WORKSPACE_ID = 'lakeside';

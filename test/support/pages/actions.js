@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import escapeRegExp from 'lodash-es/escapeRegExp.js';
-import { flushPromises } from '../flushPromises.js';
+import { flushPromises } from '../promises.js';
 
 const waitForFrame = () => new Promise(requestAnimationFrame);
 
