@@ -90,6 +90,9 @@ describe('exit', () => {
     );
     await interview.pressContinue();
     expect(await readStoredResponse()).toBeNull();
+
+    await interview.exit();
+    expect(await readStoredResponse()).toBeNull();
   });
 
   test('removes the draft when its input was cleared', async () => {

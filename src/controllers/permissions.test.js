@@ -29,6 +29,7 @@ test('removes the registration when notifications are revoked in the system sett
   const { phone, office, userId } = await createSignedInPhone({
     permissions: { notifications: 'allowed' },
   });
+  expect(await office.getDeviceRegistration(userId)).not.toBeNull();
   phone.devices.permissions.statuses.notifications = 'blocked';
 
   await phone.setForeground(true);

@@ -123,6 +123,7 @@ test('removes the device registration on sign-out', async () => {
   const { phone, office, userId } = await createSignedInPhone(
     WITH_NOTIFICATIONS,
   );
+  expect(await office.getDeviceRegistration(userId)).not.toBeNull();
 
   await phone.dispatch(signOut());
 
