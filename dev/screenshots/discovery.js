@@ -4,11 +4,11 @@ const SCENE_DIRECTORY = new URL('./', import.meta.url);
 
 /**
  * Returns `{ name, drive }` for each entry of the `scenes` that the files named
- * `<area>Scenes<Part>.js` export, where `filePattern` matches the file's name.
+ * `<area>Scenes.js` export, where `filePattern` matches the file's name.
  */
 export async function loadScenes(filePattern) {
   const fileNames = (await readdir(SCENE_DIRECTORY)).filter(
-    fileName => /Scenes\w*\.js$/.test(fileName) && filePattern.test(fileName),
+    fileName => fileName.endsWith('Scenes.js') && filePattern.test(fileName),
   );
   const modules = await Promise.all(
     fileNames.map(fileName => import(new URL(fileName, SCENE_DIRECTORY))),

@@ -1,10 +1,7 @@
 import { AREA_LIST } from './interviewFixtures.js';
+import { pressButton } from './pageActions.js';
 
 const SURVEY = { id: 'water', title: 'Household water use' };
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 export function chooseOption(page, name) {
   return page.getByRole('radio', { name, exact: true }).click();

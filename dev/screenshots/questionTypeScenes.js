@@ -5,10 +5,10 @@ import {
   chooseOption,
   closeSheet,
   openInterview,
-  pressButton,
   pressContinue,
 } from './interviewActions.js';
 import { buildQuestion, INPUTS } from './interviewFixtures.js';
+import { pressButton } from './pageActions.js';
 
 const openTypes = (scene, ...types) =>
   openInterview(

@@ -1,17 +1,16 @@
 import { chooseFile } from '../preview/chooseFile.js';
+import { pressButton, waitForText } from './pageActions.js';
 import {
   buildHouseholdInputs,
-  clickButton,
   CLINIC_SURVEY,
   PERMIT_SURVEY,
   signInWithSurveys,
-  waitForText,
   WATER_SURVEY,
-} from './shellFixtures.js';
+} from './surveyFixtures.js';
 
 async function finishInterviewWithFile({ app, page }) {
-  await clickButton(page, /^Water point/);
-  await clickButton(page, 'Start interview');
+  await pressButton(page, /^Water point/);
+  await pressButton(page, 'Start interview');
   await page.getByRole('button', { name: 'Continue' }).waitFor();
   await app.answerQuestions({ address: { value: 'School borehole' } });
   await chooseFile(page.getByRole('button', { name: /^Choose/ }), {
@@ -20,17 +19,17 @@ async function finishInterviewWithFile({ app, page }) {
     buffer: Buffer.alloc(3 * 1024 * 1024),
   });
   await waitForText(page, 'permit.pdf');
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await app.skipDoubleTapWindow();
-  await clickButton(page, 'Finish');
+  await pressButton(page, 'Finish');
   await waitForText(page, 'Interview finished');
-  await clickButton(page, 'Go back');
+  await pressButton(page, 'Go back');
 }
 
 export const scenes = {
   async progress({ app, page, capture }) {
     await signInWithSurveys(app, [WATER_SURVEY, CLINIC_SURVEY]);
-    await clickButton(page, 'Progress');
+    await pressButton(page, 'Progress');
     await capture('new');
 
     await app.finishInterviews('water', buildHouseholdInputs('House 2'), 6);
@@ -62,7 +61,7 @@ export const scenes = {
     await signInWithSurveys(app, [PERMIT_SURVEY]);
     await app.holdUploads(0.4);
     await finishInterviewWithFile({ app, page });
-    await clickButton(page, 'Progress');
+    await pressButton(page, 'Progress');
     await waitForText(page, 'Uploading 1 file');
   },
 
@@ -70,7 +69,7 @@ export const scenes = {
     await signInWithSurveys(app, [PERMIT_SURVEY]);
     await app.setDevice({ isAirplaneMode: true });
     await finishInterviewWithFile({ app, page });
-    await clickButton(page, 'Progress');
+    await pressButton(page, 'Progress');
     await capture('offline');
     await page.evaluate(async () => {
       const { fileSystem } = (await window.sceneDriver).services;
@@ -94,7 +93,7 @@ export const scenes = {
       storage.load = async () => ({ ...storedData, unreadableCount: 2 });
     });
     await app.dispatch('restoreSession');
-    await clickButton(page, 'Progress');
+    await pressButton(page, 'Progress');
   },
 
   async settings({ app, page, capture }) {
@@ -106,18 +105,18 @@ export const scenes = {
     await app.finishInterviews('water', buildHouseholdInputs('House 2'), 3);
     await app.createDraft('water', { address: { value: 'House 14' } });
     await app.dispatch('syncNow');
-    await clickButton(page, 'Settings');
+    await pressButton(page, 'Settings');
     await capture('main');
 
-    await clickButton(page, /^Appearance/);
+    await pressButton(page, /^Appearance/);
     await capture('appearance');
-    await clickButton(page, 'Close');
-    await clickButton(page, /^Language/);
+    await pressButton(page, 'Close');
+    await pressButton(page, /^Language/);
     await capture('language');
-    await clickButton(page, 'Close');
+    await pressButton(page, 'Close');
 
     await app.setDevice({ isAirplaneMode: true });
-    await clickButton(page, 'Sign out');
+    await pressButton(page, 'Sign out');
     await capture('sign-out');
     await app.finishInterviews('water', buildHouseholdInputs('House 5'), 3);
     await capture('guard-offline');
@@ -125,21 +124,21 @@ export const scenes = {
     await app.setDevice({ isAirplaneMode: false });
     await waitForText(page, 'See what went wrong');
     await capture('guard-failed');
-    await clickButton(page, 'Not now');
+    await pressButton(page, 'Not now');
 
     await app.setDevice({ freeMegabytes: 42 });
-    await clickButton(page, /^Storage/);
+    await pressButton(page, /^Storage/);
     await waitForText(page, 'used by Doorstep');
     await capture('storage');
-    await clickButton(page, 'Clear synced interviews');
+    await pressButton(page, 'Clear synced interviews');
     await capture('clear-synced');
 
-    await clickButton(page, 'Clear');
+    await pressButton(page, 'Clear');
     await waitForText(page, '0 on this phone');
-    await clickButton(page, 'Go back');
-    await clickButton(page, 'Go back');
-    await clickButton(page, /^Household/);
-    await clickButton(page, /^Finished interviews/);
+    await pressButton(page, 'Go back');
+    await pressButton(page, 'Go back');
+    await pressButton(page, /^Household/);
+    await pressButton(page, /^Finished interviews/);
     await waitForText(page, 'were cleared');
     await capture('cleared-list');
   },

@@ -66,11 +66,3 @@ export async function signInWithSurveys(app, surveys) {
   await app.signIn();
   await app.dispatch('refreshSurveys');
 }
-
-export function clickButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-export function waitForText(page, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}

@@ -3,10 +3,10 @@ import { createSamplePhoto } from '../preview/samplePhoto.js';
 import {
   closeSheet,
   openInterview,
-  pressButton,
   pressContinue,
 } from './interviewActions.js';
 import { buildQuestion, INPUTS, QUESTIONS } from './interviewFixtures.js';
+import { pressButton } from './pageActions.js';
 
 const ALL_QUESTIONS = Object.keys(QUESTIONS).map(type =>
   buildQuestion(type, { required: type !== 'file' }),

@@ -1,11 +1,10 @@
+import { pressButton, waitForText } from './pageActions.js';
 import { SCENE_ACCOUNT } from './sceneAccount.js';
 import {
   buildHouseholdInputs,
-  clickButton,
   signInWithSurveys,
-  waitForText,
   WATER_SURVEY,
-} from './shellFixtures.js';
+} from './surveyFixtures.js';
 
 /** Makes reading the preferences hang, or reject with the error code `code`. */
 function breakStartup(page, code) {
@@ -22,25 +21,25 @@ export const scenes = {
     await app.launch();
     await waitForText(page, 'Your administrator');
     await capture('empty');
-    await clickButton(page, 'Sign in');
+    await pressButton(page, 'Sign in');
     await capture('missing-fields');
 
     await page.getByLabel('Email', { exact: true }).fill(SCENE_ACCOUNT.email);
     await page.getByLabel('Password', { exact: true }).fill('not-the-password');
-    await clickButton(page, 'Sign in');
-    await clickButton(page, 'Show password');
+    await pressButton(page, 'Sign in');
+    await pressButton(page, 'Show password');
     await waitForText(page, 'Wrong email');
     await capture('wrong-password');
 
-    await clickButton(page, 'Hide password');
+    await pressButton(page, 'Hide password');
     await app.failRequests('signIn');
-    await clickButton(page, 'Sign in');
+    await pressButton(page, 'Sign in');
     await waitForText(page, 'Connection needed');
     await capture('offline');
 
     await app.clearFaults();
     await app.holdRequests('signIn');
-    await clickButton(page, 'Sign in');
+    await pressButton(page, 'Sign in');
     await capture('busy');
   },
 
@@ -54,7 +53,7 @@ export const scenes = {
     await app.finishInterviews('water', buildHouseholdInputs('House 3'));
     await waitForText(page, 'Uploads are waiting');
     await capture('banner');
-    await clickButton(page, 'Sign in again');
+    await pressButton(page, 'Sign in again');
     await capture('form');
   },
 

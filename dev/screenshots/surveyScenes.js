@@ -1,14 +1,13 @@
+import { pressButton, waitForText } from './pageActions.js';
 import { SCENE_ACCOUNT } from './sceneAccount.js';
 import {
   buildHouseholdInputs,
-  clickButton,
   CLINIC_SURVEY,
   MARKET_LIST,
   MARKET_SURVEY,
   signInWithSurveys,
-  waitForText,
   WATER_SURVEY,
-} from './shellFixtures.js';
+} from './surveyFixtures.js';
 
 const BROKEN_SURVEY = {
   id: 'nutrition',
@@ -31,9 +30,9 @@ const BROKEN_SURVEY = {
 };
 
 async function captureDetail({ page, capture }, title, name) {
-  await clickButton(page, new RegExp(`^${title}`));
+  await pressButton(page, new RegExp(`^${title}`));
   await capture(name);
-  await clickButton(page, 'Go back');
+  await pressButton(page, 'Go back');
 }
 
 export const scenes = {
@@ -49,7 +48,7 @@ export const scenes = {
     await app.clearFaults();
     await app.dispatch('refreshSurveys');
     await capture('none-assigned');
-    await clickButton(page, 'Check again');
+    await pressButton(page, 'Check again');
     await waitForText(page, 'up to date');
     await capture('toast');
   },
@@ -94,7 +93,7 @@ export const scenes = {
 
     await app.clearFaults();
     await app.holdRequests('fetchCascadeChunk', { afterCount: 1 });
-    await clickButton(page, 'Retry download');
+    await pressButton(page, 'Retry download');
     await waitForText(page, '5 of 7');
     await capture('list-running');
     await captureDetail(scene, 'Market prices', 'detail-running');
@@ -111,7 +110,7 @@ export const scenes = {
     await app.publishCascadeList({ ...MARKET_LIST, version: 2 });
     await app.callOffice('updateSurvey', 'market', { version: 2 });
     await app.holdRequests('fetchCascadeChunk', { afterCount: 2 });
-    await clickButton(page, 'Check for new surveys');
+    await pressButton(page, 'Check for new surveys');
     await waitForText(page, '2 of 7');
     await capture('list');
     await captureDetail(scene, 'Market prices', 'updating');
@@ -129,7 +128,7 @@ export const scenes = {
   async 'survey-detail'({ app, page, capture }) {
     await app.setDevice({ locationPermission: 'allowed' });
     await signInWithSurveys(app, [WATER_SURVEY]);
-    await clickButton(page, /^Household/);
+    await pressButton(page, /^Household/);
     await capture('new');
 
     await app.finishInterviews('water', buildHouseholdInputs('House 2'), 3);
@@ -144,13 +143,13 @@ export const scenes = {
     await waitForText(page, 'Position saved');
     await capture('finished');
 
-    await clickButton(page, /^Add a note or delete: House 14/);
+    await pressButton(page, /^Add a note or delete: House 14/);
     await capture('draft-sheet');
-    await clickButton(page, 'Delete draft');
+    await pressButton(page, 'Delete draft');
     await capture('delete-sheet');
-    await clickButton(page, 'Keep draft');
+    await pressButton(page, 'Keep draft');
 
-    await clickButton(page, /^Finished interviews/);
+    await pressButton(page, /^Finished interviews/);
     await waitForText(page, 'House 21');
     await capture('finished-list');
   },

@@ -1,7 +1,6 @@
 import {
   chooseOption,
   openInterview,
-  pressButton,
   pressContinue,
 } from './interviewActions.js';
 import {
@@ -9,6 +8,7 @@ import {
   buildQuestion,
   buildRegionOptions,
 } from './interviewFixtures.js';
+import { pressButton } from './pageActions.js';
 
 const LONG_LABEL = [
   'Now think about the last seven days, starting from yesterday.',
