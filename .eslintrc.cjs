@@ -71,7 +71,7 @@ module.exports = {
   overrides: [
     {
       // These work in Node and in a browser, but not on Hermes in React Native 0.86.
-      files: ['index.js', 'src/**'],
+      files: ['./index.js', 'src/**'],
       excludedFiles: ['*.test.js'],
       rules: {
         'no-restricted-globals': [
