@@ -25,6 +25,14 @@ const PREVIEW_PORT = 8090;
 /** Kept between runs, because phones and the preview keep their sessions. */
 const EMULATOR_DATA_DIRECTORY = 'build/emulator-data';
 
+/** Each write runs a function, and these lines would push the logins out of view. */
+const ROUTINE_LOG_PATTERN = /Beginning execution of|Finished "/;
+
+const BUNDLES = {
+  'app.js': () => fetchBundle('dev/index.web.js'),
+  'panel.js': () => fetchBundle('dev/panel/index.js'),
+};
+
 const { emulators } = JSON.parse(
   readFileSync(path.join(PROJECT_DIRECTORY, 'firebase.json')),
 );
@@ -68,19 +76,20 @@ function startMetro() {
 }
 
 async function servePreview() {
+  console.log('Building the preview (about a minute the first time)...');
+  // The page reports a bundling error itself, and a reload retries it.
+  const builds = Promise.allSettled(Object.values(BUNDLES).map(load => load()));
   await seedDemoData();
+  await builds;
   const { url } = await startPreviewServer({
     port: PREVIEW_PORT,
-    bundles: {
-      'app.js': () => fetchBundle('dev/index.web.js'),
-      'panel.js': () => fetchBundle('dev/panel/index.js'),
-    },
+    bundles: BUNDLES,
     firebaseConfig: getEmulatorConfig(),
     officeRouter: createOfficeRouter(
       openConnection({ projectId: DEMO_PROJECT_ID }),
     ),
   });
-  console.log(`\nPreview: ${url} (the first load takes about a minute)`);
+  console.log(`\nPreview: ${url}`);
   console.log(`Metro for phones: port ${METRO_PORT}\n\nTest logins:`);
   for (const { email, password, description } of TEST_LOGINS) {
     console.log(`  ${email.padEnd(25)}${password}  (${description})`);
@@ -105,7 +114,7 @@ async function runUntilFailure(services) {
     Promise.all(services.map(service => service.ready)),
   ]);
   await servePreview();
-  services.forEach(service => service.forwardOutput());
+  services.forEach(service => service.forwardOutput(ROUTINE_LOG_PATTERN));
   await failure;
 }
 

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 import { PROJECT_DIRECTORY } from '../preview/bundles.js';
 
@@ -34,8 +35,13 @@ export class ChildService {
     });
   }
 
-  forwardOutput() {
-    this.child.stdout.pipe(process.stdout);
+  /** Prints the output from now on, without the lines that match `ignoredPattern`. */
+  forwardOutput(ignoredPattern) {
+    createInterface({ input: this.child.stdout }).on('line', line => {
+      if (!ignoredPattern.test(line)) {
+        console.log(line);
+      }
+    });
     this.child.stderr.pipe(process.stderr);
   }
 
