@@ -4,8 +4,13 @@ import { commonStyles } from '../theme/commonStyles.js';
 import { spacing } from '../theme/tokens.js';
 import { useContentBottomPadding } from './Screen.js';
 
-/** FlashList would otherwise scroll to hide content inserted at the top. */
-export const NO_SCROLL_ANCHORING = { disabled: true };
+export const SHARED_LIST_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  // FlashList would otherwise scroll to hide content inserted at the top.
+  maintainVisibleContentPosition: { disabled: true },
+  // The default mounts 2 visible rows per layout pass, all before the first frame.
+  overrideProps: { initialDrawBatchSize: 16 },
+};
 
 /**
  * The padded, virtualized column of a screen. A list that holds text fields
@@ -14,8 +19,7 @@ export const NO_SCROLL_ANCHORING = { disabled: true };
 export function List({ contentContainerStyle, ...props }) {
   return (
     <FlashList
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      {...SHARED_LIST_PROPS}
       {...props}
       contentContainerStyle={[
         commonStyles.column,
