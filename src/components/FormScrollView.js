@@ -7,7 +7,7 @@ const FIELD_CLEARANCE = 2 * spacing.lg;
 
 /** Scrolls the focused field clear of the keyboard and the screen's footer. */
 export function FormScrollView(props) {
-  const footerHeight = useFooterHeight() ?? 0;
+  const footerHeight = useFooterHeight();
   return (
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + FIELD_CLEARANCE}

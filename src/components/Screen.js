@@ -7,9 +7,11 @@ import { commonStyles } from '../theme/commonStyles.js';
 import { createStyleHook } from '../theme/createStyleHook.js';
 import { spacing } from '../theme/tokens.js';
 
-/** The height of the enclosing screen's footer, or null if it has none. */
-const FooterHeightContext = createContext(null);
+// Two contexts, so that measuring the footer does not render a List again.
+const HasFooterContext = createContext(false);
+const FooterHeightContext = createContext(0);
 
+/** Returns the height of the enclosing screen's footer, or 0 if it has none. */
 export function useFooterHeight() {
   return useContext(FooterHeightContext);
 }
@@ -17,7 +19,7 @@ export function useFooterHeight() {
 /** Returns the padding that keeps scrolling content off the home indicator. */
 export function useContentBottomPadding() {
   const insets = useSafeAreaInsets();
-  const hasFooter = useFooterHeight() !== null;
+  const hasFooter = useContext(HasFooterContext);
   return { paddingBottom: spacing.gutter + (hasFooter ? 0 : insets.bottom) };
 }
 
@@ -41,9 +43,11 @@ export function Screen({ header, footer, avoidsKeyboard = true, children }) {
       style={styles.screen}
     >
       {header}
-      <FooterHeightContext value={footer ? footerHeight : null}>
-        <View style={[commonStyles.fill, bodyPadding]}>{children}</View>
-      </FooterHeightContext>
+      <HasFooterContext value={Boolean(footer)}>
+        <FooterHeightContext value={footer ? footerHeight : 0}>
+          <View style={[commonStyles.fill, bodyPadding]}>{children}</View>
+        </FooterHeightContext>
+      </HasFooterContext>
       {footer ? (
         <View style={[styles.footer, footerPadding]}>
           <View
