@@ -1,8 +1,9 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
+  useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useDispatch } from 'react-redux';
@@ -26,6 +27,10 @@ const GRID_BORDER_WIDTH = 1;
 const STICKY_HEADER_INDICES = [1];
 /** The space to show below a missing row, for the message after the last one. */
 const ERROR_MESSAGE_HEIGHT = 48;
+/** A row with a one-line label. */
+const MIN_ROW_HEIGHT = 80;
+/** The screen's header and footer, the progress bar, the prompt and the columns. */
+const MIN_RESERVED_HEIGHT = 290;
 
 function useGridLayout(question) {
   const { width, fontScale } = useContentWidth();
@@ -40,6 +45,15 @@ function useGridLayout(question) {
     const isScrollable = Math.floor(columnWidth * columns.length) > gridWidth;
     return { columns, columnWidth, gridWidth, isScrollable };
   }, [fontScale, question, width]);
+}
+
+/** Returns the rows that can be visible in the first render, and then all. */
+function useDeferredRows(rows) {
+  const { height } = useWindowDimensions();
+  const visibleRowCount = Math.ceil(
+    (height - MIN_RESERVED_HEIGHT) / MIN_ROW_HEIGHT,
+  );
+  return rows.slice(0, useDeferredValue(rows.length, visibleRowCount));
 }
 
 function useInstruction(question, input, isScrollable) {
@@ -64,11 +78,15 @@ export function MatrixInput({ question, input, error }) {
   const formatError = useErrorFormatter();
   const { isScrollable, ...layout } = useGridLayout(question);
   const instruction = useInstruction(question, input, isScrollable);
+  const rows = useDeferredRows(question.rows);
   const [headerHeight, setHeaderHeight] = useState(0);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.x);
   });
+  const pinnedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: scrollOffset.get() }],
+  }));
   const measureHeader = useCallback(
     event => setHeaderHeight(event.nativeEvent.layout.height),
     [],
@@ -105,7 +123,7 @@ export function MatrixInput({ question, input, error }) {
           onScroll={handleScroll}
         >
           <View>
-            {question.rows.map((label, rowIndex) => {
+            {rows.map((label, rowIndex) => {
               const isFirstMissing = rowIndex === missingIndexes[0];
               return (
                 <ScrollTarget
@@ -119,7 +137,7 @@ export function MatrixInput({ question, input, error }) {
                     {...layout}
                     rowIndex={rowIndex}
                     label={label}
-                    scrollOffset={scrollOffset}
+                    pinnedStyle={pinnedStyle}
                     selectedId={input.value?.[rowIndex]}
                     isMissing={missingIndexes.includes(rowIndex)}
                     showsAnswer={isScrollable}

@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Icon } from '../../../../components/Icon.js';
 import { Touchable } from '../../../../components/Touchable.js';
 import { commonStyles } from '../../../../theme/commonStyles.js';
 import { createStyleHook } from '../../../../theme/createStyleHook.js';
 import { size, spacing } from '../../../../theme/tokens.js';
-import { SelectionMark } from '../../controls/SelectionMark.js';
+import { RadioMark } from '../../controls/SelectionMark.js';
 import { SurveyText } from '../../controls/SurveyText.js';
 
 const MatrixCell = memo(function MatrixCell({
@@ -27,14 +27,14 @@ const MatrixCell = memo(function MatrixCell({
       onPress={() => onPress(rowIndex, column.id, isSelected)}
       style={[styles.cell, { width }]}
     >
-      <SelectionMark role="radio" isSelected={isSelected} />
+      <RadioMark isSelected={isSelected} />
     </Touchable>
   );
 });
 
 /**
- * A label above its cells. The label counters the horizontal `scrollOffset`,
- * so it stays in view; with `showsAnswer` it also names the selected column.
+ * A label above its cells. The animated `pinnedStyle` keeps the label in view
+ * as the cells scroll; with `showsAnswer` it also names the selected column.
  */
 export const MatrixRow = memo(function MatrixRow({
   rowIndex,
@@ -42,7 +42,7 @@ export const MatrixRow = memo(function MatrixRow({
   columns,
   columnWidth,
   gridWidth,
-  scrollOffset,
+  pinnedStyle,
   selectedId,
   isMissing,
   showsAnswer,
@@ -50,9 +50,6 @@ export const MatrixRow = memo(function MatrixRow({
 }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pinnedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: scrollOffset.get() }],
-  }));
   const selectedColumn = columns.find(column => column.id === selectedId);
 
   return (
