@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { Bar } from 'react-native-progress';
+// The package's index also loads its SVG indicators.
+import Bar from 'react-native-progress/Bar.js';
 import { useReducedMotion } from '../hooks/useReducedMotion.js';
 import { useAppTheme } from '../theme/useAppTheme.js';
 
