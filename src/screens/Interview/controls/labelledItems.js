@@ -10,6 +10,9 @@ export function needsSearch(items) {
 /** Appends its id to each label that another item shares. */
 export function disambiguateLabels(items) {
   const duplicateLabels = findDuplicateLabels(items);
+  if (duplicateLabels.size === 0) {
+    return items;
+  }
   return items.map(item =>
     duplicateLabels.has(item.label)
       ? { ...item, label: `${item.label} (${item.id})` }

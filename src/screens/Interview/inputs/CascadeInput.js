@@ -1,9 +1,13 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { showToast } from '../../../components/toast.js';
-import { selectCascadeNode } from '../../../controllers/cascade.js';
+import {
+  loadCascadeChildren,
+  selectCascadeNode,
+} from '../../../controllers/cascade.js';
+import { useThunkResult } from '../../../hooks/useThunkResult.js';
 import { selectCascadeLevels } from '../../../redux/interviewSelectors.js';
 import { ClearAnswerButton } from '../controls/ClearAnswerButton.js';
 import { InputError } from '../controls/InputError.js';
@@ -21,12 +25,26 @@ export function CascadeInput({ question, input, error }) {
   const labels = input.labels ?? [];
   // A branch may end before the list's last level.
   const shownLevels = input.isLeaf ? levels.slice(0, nodeIds.length) : levels;
+  const nextLevelIndex = Math.min(nodeIds.length, shownLevels.length - 1);
 
-  function selectNode(node) {
-    dispatch(selectCascadeNode(question.id, openLevelIndex, node)).catch(() =>
-      showToast(t('interview.cascade.loadFailed'), 'error'),
-    );
-  }
+  // The next level loads before its field is pressed, so its sheet opens filled.
+  const loadChildren = useCallback(
+    parentId => loadCascadeChildren(question.id, parentId),
+    [question.id],
+  );
+  const nodesResult = useThunkResult(
+    loadChildren,
+    nodeIds[(openLevelIndex ?? nextLevelIndex) - 1] ?? null,
+  );
+
+  const selectNode = useCallback(
+    node => {
+      dispatch(selectCascadeNode(question.id, openLevelIndex, node)).catch(() =>
+        showToast(t('interview.cascade.loadFailed'), 'error'),
+      );
+    },
+    [dispatch, openLevelIndex, question.id, t],
+  );
 
   return (
     <QuestionLayout
@@ -46,7 +64,7 @@ export function CascadeInput({ question, input, error }) {
             isInvalid={error !== null && levelIndex === nodeIds.length}
             onPress={() => setOpenLevelIndex(levelIndex)}
           />
-          {levelIndex === Math.min(nodeIds.length, shownLevels.length - 1) && (
+          {levelIndex === nextLevelIndex && (
             <InputError question={question} error={error} />
           )}
         </View>
@@ -54,9 +72,8 @@ export function CascadeInput({ question, input, error }) {
       <ClearAnswerButton question={question} input={input} />
       {openLevelIndex !== null && (
         <CascadeSheet
-          questionId={question.id}
           level={levels[openLevelIndex]}
-          parentId={nodeIds[openLevelIndex - 1] ?? null}
+          nodesResult={nodesResult}
           parentLabel={labels[openLevelIndex - 1]}
           selectedId={nodeIds[openLevelIndex]}
           onSelect={selectNode}

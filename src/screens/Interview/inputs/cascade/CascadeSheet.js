@@ -1,28 +1,19 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner.js';
 import { LoadingState } from '../../../../components/LoadingState.js';
 import { Sheet } from '../../../../components/Sheet.js';
-import { loadCascadeChildren } from '../../../../controllers/cascade.js';
-import { useThunkResult } from '../../../../hooks/useThunkResult.js';
 import { NodeList } from './NodeList.js';
 
-/** Lists the children of `parentId`, or the first level when it is null. */
+/** Lists the nodes of one level. `nodesResult` is from `useThunkResult`. */
 export function CascadeSheet({
-  questionId,
   level,
-  parentId,
   parentLabel,
+  nodesResult,
   selectedId,
   onSelect,
   onClose,
 }) {
   const { t } = useTranslation();
-  const loadChildren = useCallback(
-    nodeId => loadCascadeChildren(questionId, nodeId),
-    [questionId],
-  );
-  const children = useThunkResult(loadChildren, parentId);
 
   return (
     <Sheet
@@ -31,18 +22,18 @@ export function CascadeSheet({
       subtitle={parentLabel && t('interview.cascade.within', { parentLabel })}
       onClose={onClose}
     >
-      {children.isLoading && <LoadingState />}
-      {children.error && (
+      {nodesResult.isLoading && <LoadingState />}
+      {nodesResult.error && (
         <Banner
           tone="error"
           title={t('interview.cascade.loadFailed')}
-          detail={children.error.message}
-          action={{ label: t('common.retry'), onPress: children.reload }}
+          detail={nodesResult.error.message}
+          action={{ label: t('common.retry'), onPress: nodesResult.reload }}
         />
       )}
-      {children.data && (
+      {nodesResult.data && (
         <NodeList
-          nodes={children.data}
+          nodes={nodesResult.data}
           selectedId={selectedId}
           onSelect={onSelect}
         />

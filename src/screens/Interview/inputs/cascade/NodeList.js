@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../../components/AppText.js';
 import { Icon } from '../../../../components/Icon.js';
@@ -17,14 +17,14 @@ import {
 } from '../../controls/labelledItems.js';
 import { SurveyText } from '../../controls/SurveyText.js';
 
-function NodeRow({ label, isSelected, onPress }) {
+const NodeRow = memo(function NodeRow({ node, isSelected, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
-      aria-label={label}
+      aria-label={node.label}
       aria-checked={isSelected}
-      onPress={onPress}
+      onPress={() => onPress(node)}
       style={[commonStyles.row, styles.row]}
     >
       <SurveyText
@@ -32,12 +32,12 @@ function NodeRow({ label, isSelected, onPress }) {
         color={isSelected ? 'accent' : 'text'}
         style={commonStyles.fill}
       >
-        {label}
+        {node.label}
       </SurveyText>
       {isSelected && <Icon name="checkmark" color="accent" />}
     </Touchable>
   );
-}
+});
 
 /** The nodes of one level, inside a tall sheet, which closes on a selection. */
 export function NodeList({ nodes, selectedId, onSelect }) {
@@ -55,18 +55,22 @@ export function NodeList({ nodes, selectedId, onSelect }) {
   );
   const matches = useMemo(() => search(query), [query, search]);
 
+  const selectNode = useCallback(
+    node => {
+      onSelect(node);
+      close();
+    },
+    [close, onSelect],
+  );
   const renderNode = useCallback(
     ({ item }) => (
       <NodeRow
-        label={item.label}
+        node={item}
         isSelected={item.id === selectedId}
-        onPress={() => {
-          onSelect(item);
-          close();
-        }}
+        onPress={selectNode}
       />
     ),
-    [close, onSelect, selectedId],
+    [selectNode, selectedId],
   );
 
   function changeQuery(text) {
