@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { Header } from '../../components/Header.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Screen } from '../../components/Screen.js';
@@ -18,18 +18,9 @@ import { JumpSheet } from './JumpSheet.js';
 import { useExitFlow } from './useExitFlow.js';
 import { useHardwareBack } from './useHardwareBack.js';
 
-export function InterviewScreen({ navigation }) {
-  const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const survey = useSelector(selectInterviewSurvey);
-  const saveStatus = useSelector(selectSaveStatus);
+/** A component of its own, so that the screen does not render as it is left. */
+function ReviewRedirect({ navigation }) {
   const isReviewing = useSelector(selectIsReviewing);
-  const canGoBack = useSelector(selectCanGoBack);
-  const exitFlow = useExitFlow();
-  const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
-
-  useHardwareBack(canGoBack ? () => dispatch(goBack()) : exitFlow.requestExit);
-
   useEffect(() => {
     if (isReviewing) {
       // Returns to the Review screen that opened this one, which keeps its
@@ -37,6 +28,23 @@ export function InterviewScreen({ navigation }) {
       navigation.popTo('Review');
     }
   }, [isReviewing, navigation]);
+  return null;
+}
+
+export function InterviewScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const store = useStore();
+  const survey = useSelector(selectInterviewSurvey);
+  const saveStatus = useSelector(selectSaveStatus);
+  const exitFlow = useExitFlow();
+  const [isJumpSheetOpen, setIsJumpSheetOpen] = useState(false);
+
+  useHardwareBack(() =>
+    selectCanGoBack(store.getState())
+      ? dispatch(goBack())
+      : exitFlow.requestExit(),
+  );
 
   return (
     <Screen
@@ -58,6 +66,7 @@ export function InterviewScreen({ navigation }) {
       footer={<InterviewFooter />}
     >
       <CurrentQuestion />
+      <ReviewRedirect navigation={navigation} />
       {isJumpSheetOpen && (
         <JumpSheet onClose={() => setIsJumpSheetOpen(false)} />
       )}
