@@ -17,7 +17,6 @@ import { InputError } from '../controls/InputError.js';
 import { disambiguateLabels } from '../controls/labelledItems.js';
 import { QuestionPrompt } from '../controls/QuestionPrompt.js';
 import { QuestionScrollView } from '../scrolling/QuestionScrollView.js';
-import { ScrollTarget } from '../scrolling/ScrollTarget.js';
 import { useContentWidth } from '../useContentWidth.js';
 import { getColumnWidth } from './matrix/getColumnWidth.js';
 import { MatrixHeader, MAX_HEADER_FONT_SCALE } from './matrix/MatrixHeader.js';
@@ -103,6 +102,11 @@ export function MatrixInput({ question, input, error }) {
 
   const isIncomplete = error?.code === 'matrixIncomplete';
   const missingIndexes = isIncomplete ? error.params.rowIndexes : [];
+  const scrollTargetProps = {
+    trigger: error,
+    marginTop: headerHeight,
+    marginBottom: ERROR_MESSAGE_HEIGHT,
+  };
 
   return (
     <QuestionScrollView stickyHeaderIndices={STICKY_HEADER_INDICES}>
@@ -123,29 +127,22 @@ export function MatrixInput({ question, input, error }) {
           onScroll={handleScroll}
         >
           <View>
-            {rows.map((label, rowIndex) => {
-              const isFirstMissing = rowIndex === missingIndexes[0];
-              return (
-                <ScrollTarget
-                  key={rowIndex}
-                  isActive={isFirstMissing}
-                  trigger={isFirstMissing && error}
-                  marginTop={headerHeight}
-                  marginBottom={ERROR_MESSAGE_HEIGHT}
-                >
-                  <MatrixRow
-                    {...layout}
-                    rowIndex={rowIndex}
-                    label={label}
-                    pinnedStyle={pinnedStyle}
-                    selectedId={input.value?.[rowIndex]}
-                    isMissing={missingIndexes.includes(rowIndex)}
-                    showsAnswer={isScrollable}
-                    onPressCell={pressCell}
-                  />
-                </ScrollTarget>
-              );
-            })}
+            {rows.map((label, rowIndex) => (
+              <MatrixRow
+                key={rowIndex}
+                {...layout}
+                rowIndex={rowIndex}
+                label={label}
+                pinnedStyle={pinnedStyle}
+                selectedId={input.value?.[rowIndex]}
+                isMissing={missingIndexes.includes(rowIndex)}
+                showsAnswer={isScrollable}
+                scrollTargetProps={
+                  rowIndex === missingIndexes[0] ? scrollTargetProps : null
+                }
+                onPressCell={pressCell}
+              />
+            ))}
           </View>
         </Animated.ScrollView>
       </View>

@@ -9,6 +9,7 @@ import { createStyleHook } from '../../../../theme/createStyleHook.js';
 import { size, spacing } from '../../../../theme/tokens.js';
 import { RadioMark } from '../../controls/SelectionMark.js';
 import { SurveyText } from '../../controls/SurveyText.js';
+import { ScrollTarget } from '../../scrolling/ScrollTarget.js';
 
 const MatrixCell = memo(function MatrixCell({
   rowIndex,
@@ -35,6 +36,7 @@ const MatrixCell = memo(function MatrixCell({
 /**
  * A label above its cells. The animated `pinnedStyle` keeps the label in view
  * as the cells scroll; with `showsAnswer` it also names the selected column.
+ * The row scrolls into view unless `scrollTargetProps` is null.
  */
 export const MatrixRow = memo(function MatrixRow({
   rowIndex,
@@ -46,6 +48,7 @@ export const MatrixRow = memo(function MatrixRow({
   selectedId,
   isMissing,
   showsAnswer,
+  scrollTargetProps,
   onPressCell,
 }) {
   const { t } = useTranslation();
@@ -53,7 +56,11 @@ export const MatrixRow = memo(function MatrixRow({
   const selectedColumn = columns.find(column => column.id === selectedId);
 
   return (
-    <View style={[rowIndex > 0 && styles.divider, isMissing && styles.missing]}>
+    <ScrollTarget
+      isActive={scrollTargetProps !== null}
+      {...scrollTargetProps}
+      style={[rowIndex > 0 && styles.divider, isMissing && styles.missing]}
+    >
       <Animated.View
         style={[styles.heading, { width: gridWidth }, pinnedStyle]}
       >
@@ -92,7 +99,7 @@ export const MatrixRow = memo(function MatrixRow({
           />
         ))}
       </View>
-    </View>
+    </ScrollTarget>
   );
 });
 
