@@ -12,9 +12,8 @@ import { selectCascadeLevels } from '../../../redux/interviewSelectors.js';
 import { ClearAnswerButton } from '../controls/ClearAnswerButton.js';
 import { InputError } from '../controls/InputError.js';
 import { QuestionLayout } from '../controls/QuestionLayout.js';
-import { SelectField } from '../controls/SelectField.js';
-import { SurveyText } from '../controls/SurveyText.js';
 import { CascadeSheet } from './cascade/CascadeSheet.js';
+import { LevelField } from './cascade/LevelField.js';
 
 export function CascadeInput({ question, input, error }) {
   const { t } = useTranslation();
@@ -53,16 +52,13 @@ export function CascadeInput({ question, input, error }) {
     >
       {shownLevels.map((level, levelIndex) => (
         <View key={levelIndex} style={styles.level}>
-          <SurveyText aria-hidden variant="label">
-            {level}
-          </SurveyText>
-          <SelectField
-            label={level}
+          <LevelField
+            level={level}
+            levelIndex={levelIndex}
             value={labels[levelIndex]}
-            placeholder={t('interview.cascade.choose')}
             isDisabled={levelIndex > nodeIds.length}
             isInvalid={error !== null && levelIndex === nodeIds.length}
-            onPress={() => setOpenLevelIndex(levelIndex)}
+            onPress={setOpenLevelIndex}
           />
           {levelIndex === nextLevelIndex && (
             <InputError question={question} error={error} />
