@@ -10,6 +10,8 @@ import { useReducedMotion } from '../../hooks/useReducedMotion.js';
 import { commonStyles } from '../../theme/commonStyles.js';
 
 const SLIDE_DISTANCE = 24;
+/** Partial, so that the question can be read from its first frame. */
+const FADE_AMOUNT = 0.5;
 const TIMING = { duration: 180, easing: Easing.out(Easing.quad) };
 
 /** Slides `children` in from the side toward which `questionNumber` moved. */
@@ -33,7 +35,7 @@ export function QuestionTransition({ questionNumber, children }) {
   }, [displacement, isMotionReduced, questionNumber]);
 
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: 1 - Math.abs(displacement.get()),
+    opacity: 1 - FADE_AMOUNT * Math.abs(displacement.get()),
     transform: [{ translateX: displacement.get() * SLIDE_DISTANCE }],
   }));
 

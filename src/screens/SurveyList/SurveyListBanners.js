@@ -33,7 +33,9 @@ export function SurveyListBanners({ refreshError }) {
     <>
       <OfflineBanner />
       <SignInBanner />
-      <SyncRequestBanner action={canReachOffice ? progressAction : null} />
+      <SyncRequestBanner
+        action={canReachOffice && failedCount === 0 ? progressAction : null}
+      />
       {failedCount > 0 && canReachOffice && (
         <Banner
           tone="warning"
